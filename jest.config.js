@@ -1,0 +1,30 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const babelTransform = expoPreset.transform['\\.[jt]sx?$'];
+const esmPackages = ['@shopify/flash-list', 'lucide-react-native', 'entities', 'linkify-it'];
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('|expo|', `|expo|${esmPackages.join('|')}|`),
+);
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      // `*.test.ts` runs under plain Node, without the React Native runtime.
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: { '\\.(m?js|tsx?)$': babelTransform },
+      transformIgnorePatterns,
+    },
+    {
+      // `*.test.tsx` runs under jest-expo: screens, and adapters of native bindings.
+      displayName: 'native',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      transform: { '\\.mjs$': babelTransform },
+      transformIgnorePatterns,
+    },
+  ],
+};

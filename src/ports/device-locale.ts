@@ -1,0 +1,9 @@
+export interface LocalePreferences {
+  /** BCP 47 tags in the user's order of preference. */
+  languageTags: string[];
+  uses24HourClock: boolean;
+}
+
+export interface DeviceLocale {
+  getPreferences(): LocalePreferences;
+}
