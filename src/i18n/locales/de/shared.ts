@@ -1,0 +1,50 @@
+import type { Section } from '../../section';
+
+export const shared: Section<'de', 'shared'> = {
+  back: 'Zurück',
+  close: 'Schließen',
+  cancel: 'Abbrechen',
+  done: 'Fertig',
+  save: 'Speichern',
+  retry: 'Erneut versuchen',
+  untitledMeeting: 'Termin ohne Titel',
+  join: 'Teilnehmen',
+  joinService: 'Mit {{service}} teilnehmen',
+  on: 'An',
+  off: 'Aus',
+  openSettings: 'Einstellungen öffnen',
+  day: {
+    today: 'Heute',
+    tomorrow: 'Morgen',
+    yesterday: 'Gestern',
+  },
+  atTime_one: 'um {{time}}',
+  atTime_other: 'um {{time}}',
+  dayAndTime: {
+    today: 'heute {{atTime}}',
+    tomorrow: 'morgen {{atTime}}',
+    yesterday: 'gestern {{atTime}}',
+    date: 'am {{date}} {{atTime}}',
+  },
+  duration: {
+    minutes: '{{count}} Min.',
+    hours: '{{count}} Std.',
+    days_one: '{{count}} Tag',
+    days_other: '{{count}} Tage',
+    minutesLong_one: '{{count}} Minute',
+    minutesLong_other: '{{count}} Minuten',
+    hoursLong_one: '{{count}} Stunde',
+    hoursLong_other: '{{count}} Stunden',
+  },
+  offset: {
+    atStart: 'Zu Beginn',
+    before: '{{duration}} vorher',
+  },
+  ago: {
+    justNow: 'gerade eben',
+    minutes: 'vor {{count}} Min.',
+    hours: 'vor {{count}} Std.',
+    days_one: 'vor {{count}} Tag',
+    days_other: 'vor {{count}} Tagen',
+  },
+};

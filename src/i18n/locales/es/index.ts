@@ -1,0 +1,29 @@
+import { alarmStatus } from './alarm-status';
+import { app } from './app';
+import { editor } from './editor';
+import { filters } from './filters';
+import { history } from './history';
+import { home } from './home';
+import { meeting } from './meeting';
+import { notifications } from './notifications';
+import { onboarding } from './onboarding';
+import { readiness } from './readiness';
+import { ring } from './ring';
+import { settings } from './settings';
+import { shared } from './shared';
+
+export const es = {
+  shared,
+  notifications,
+  home,
+  ring,
+  meeting,
+  editor,
+  settings,
+  readiness,
+  history,
+  filters,
+  onboarding,
+  alarmStatus,
+  app,
+};

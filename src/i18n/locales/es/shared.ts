@@ -1,0 +1,50 @@
+import type { Section } from '../../section';
+
+export const shared: Section<'es', 'shared'> = {
+  back: 'Atrás',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  done: 'Listo',
+  save: 'Guardar',
+  retry: 'Reintentar',
+  untitledMeeting: 'Reunión sin título',
+  join: 'Unirse',
+  joinService: 'Unirse con {{service}}',
+  on: 'Activado',
+  off: 'Desactivado',
+  openSettings: 'Abrir ajustes',
+  day: {
+    today: 'Hoy',
+    tomorrow: 'Mañana',
+    yesterday: 'Ayer',
+  },
+  atTime_one: 'a la {{time}}',
+  atTime_other: 'a las {{time}}',
+  dayAndTime: {
+    today: 'hoy {{atTime}}',
+    tomorrow: 'mañana {{atTime}}',
+    yesterday: 'ayer {{atTime}}',
+    date: 'el {{date}} {{atTime}}',
+  },
+  duration: {
+    minutes: '{{count}} min',
+    hours: '{{count}} h',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+    minutesLong_one: '{{count}} minuto',
+    minutesLong_other: '{{count}} minutos',
+    hoursLong_one: '{{count}} hora',
+    hoursLong_other: '{{count}} horas',
+  },
+  offset: {
+    atStart: 'Al empezar',
+    before: '{{duration}} antes',
+  },
+  ago: {
+    justNow: 'ahora mismo',
+    minutes: 'hace {{count}} min',
+    hours: 'hace {{count}} h',
+    days_one: 'hace {{count}} día',
+    days_other: 'hace {{count}} días',
+  },
+};

@@ -1,0 +1,50 @@
+import type { Section } from '../../section';
+
+export const shared: Section<'fr', 'shared'> = {
+  back: 'Retour',
+  close: 'Fermer',
+  cancel: 'Annuler',
+  done: 'OK',
+  save: 'Enregistrer',
+  retry: 'Réessayer',
+  untitledMeeting: 'Réunion sans titre',
+  join: 'Rejoindre',
+  joinService: 'Rejoindre sur {{service}}',
+  on: 'Activé',
+  off: 'Désactivé',
+  openSettings: 'Ouvrir les réglages',
+  day: {
+    today: 'Aujourd’hui',
+    tomorrow: 'Demain',
+    yesterday: 'Hier',
+  },
+  atTime_one: 'à {{time}}',
+  atTime_other: 'à {{time}}',
+  dayAndTime: {
+    today: 'aujourd’hui {{atTime}}',
+    tomorrow: 'demain {{atTime}}',
+    yesterday: 'hier {{atTime}}',
+    date: 'le {{date}} {{atTime}}',
+  },
+  duration: {
+    minutes: '{{count}} min',
+    hours: '{{count}} h',
+    days_one: '{{count}} jour',
+    days_other: '{{count}} jours',
+    minutesLong_one: '{{count}} minute',
+    minutesLong_other: '{{count}} minutes',
+    hoursLong_one: '{{count}} heure',
+    hoursLong_other: '{{count}} heures',
+  },
+  offset: {
+    atStart: 'Au début',
+    before: '{{duration}} avant',
+  },
+  ago: {
+    justNow: 'à l’instant',
+    minutes: 'il y a {{count}} min',
+    hours: 'il y a {{count}} h',
+    days_one: 'il y a {{count}} jour',
+    days_other: 'il y a {{count}} jours',
+  },
+};

@@ -1,0 +1,50 @@
+import type { Section } from '../../section';
+
+export const shared: Section<'it', 'shared'> = {
+  back: 'Indietro',
+  close: 'Chiudi',
+  cancel: 'Annulla',
+  done: 'Fine',
+  save: 'Salva',
+  retry: 'Riprova',
+  untitledMeeting: 'Riunione senza titolo',
+  join: 'Partecipa',
+  joinService: 'Partecipa con {{service}}',
+  on: 'Attivo',
+  off: 'Disattivato',
+  openSettings: 'Apri impostazioni',
+  day: {
+    today: 'Oggi',
+    tomorrow: 'Domani',
+    yesterday: 'Ieri',
+  },
+  atTime_one: 'alle {{time}}',
+  atTime_other: 'alle {{time}}',
+  dayAndTime: {
+    today: 'oggi {{atTime}}',
+    tomorrow: 'domani {{atTime}}',
+    yesterday: 'ieri {{atTime}}',
+    date: '{{date}} {{atTime}}',
+  },
+  duration: {
+    minutes: '{{count}} min',
+    hours: '{{count}} h',
+    days_one: '{{count}} giorno',
+    days_other: '{{count}} giorni',
+    minutesLong_one: '{{count}} minuto',
+    minutesLong_other: '{{count}} minuti',
+    hoursLong_one: '{{count}} ora',
+    hoursLong_other: '{{count}} ore',
+  },
+  offset: {
+    atStart: 'All’inizio',
+    before: '{{duration}} prima',
+  },
+  ago: {
+    justNow: 'proprio ora',
+    minutes: '{{count}} min fa',
+    hours: '{{count}} h fa',
+    days_one: '{{count}} giorno fa',
+    days_other: '{{count}} giorni fa',
+  },
+};

@@ -1,0 +1,50 @@
+import type { Section } from '../../section';
+
+export const shared: Section<'pt', 'shared'> = {
+  back: 'Voltar',
+  close: 'Fechar',
+  cancel: 'Cancelar',
+  done: 'Concluído',
+  save: 'Salvar',
+  retry: 'Tentar novamente',
+  untitledMeeting: 'Reunião sem título',
+  join: 'Entrar',
+  joinService: 'Entrar com {{service}}',
+  on: 'Ativado',
+  off: 'Desativado',
+  openSettings: 'Abrir configurações',
+  day: {
+    today: 'Hoje',
+    tomorrow: 'Amanhã',
+    yesterday: 'Ontem',
+  },
+  atTime_one: 'à {{time}}',
+  atTime_other: 'às {{time}}',
+  dayAndTime: {
+    today: 'hoje {{atTime}}',
+    tomorrow: 'amanhã {{atTime}}',
+    yesterday: 'ontem {{atTime}}',
+    date: '{{date}} {{atTime}}',
+  },
+  duration: {
+    minutes: '{{count}} min',
+    hours: '{{count}} h',
+    days_one: '{{count}} dia',
+    days_other: '{{count}} dias',
+    minutesLong_one: '{{count}} minuto',
+    minutesLong_other: '{{count}} minutos',
+    hoursLong_one: '{{count}} hora',
+    hoursLong_other: '{{count}} horas',
+  },
+  offset: {
+    atStart: 'No início',
+    before: '{{duration}} antes',
+  },
+  ago: {
+    justNow: 'agora mesmo',
+    minutes: 'há {{count}} min',
+    hours: 'há {{count}} h',
+    days_one: 'há {{count}} dia',
+    days_other: 'há {{count}} dias',
+  },
+};
