@@ -1,0 +1,74 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { MessageBar, type MessageAction } from './message-bar';
+import { SPACING, TRANSITION_MS } from './theme/metrics';
+
+const ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
+const CONFIRMATION_DURATION_MS = 3000;
+const ATTENTION_DURATION_MS = 7000;
+/** Keeps the toast above the button of a Screen footer. */
+const FOOTER_CLEARANCE = 88;
+
+interface ToastRequest {
+  type: keyof typeof ICONS;
+  message: string;
+  action?: MessageAction;
+}
+
+export function showToast(request: ToastRequest): void {
+  const needsAttention = request.type === 'error' || request.action !== undefined;
+  Toast.show({
+    type: 'message',
+    props: request,
+    visibilityTime: needsAttention ? ATTENTION_DURATION_MS : CONFIRMATION_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(request.message);
+}
+
+function renderToast({ props, isVisible }: ToastConfigParams<ToastRequest>): ReactElement {
+  const { type, message, action } = props;
+  function runAction(): void {
+    Toast.hide();
+    action?.onPress();
+  }
+  // The library keeps the last toast mounted off screen.
+  return (
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      <MessageBar
+        icon={ICONS[type]}
+        message={message}
+        action={action && { ...action, onPress: runAction }}
+        foreground="onInverse"
+        background="inverseSurface"
+      />
+    </View>
+  );
+}
+
+// Before the first toast the library renders its default type, `success`, off screen.
+const TOAST_CONFIG = { message: renderToast, success: (): null => null };
+
+/** Mount it once, as the last child of the root view. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : TRANSITION_MS }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { width: '100%', paddingHorizontal: SPACING.lg },
+});
