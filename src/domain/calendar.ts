@@ -79,3 +79,21 @@ export interface Account {
   /** The sync problem that the user has been notified of, so that each is notified once. */
   notifiedProblem: 'reconnect' | 'failing' | null;
 }
+
+/** Returns a calendar that has never synced. Only the primary one is enabled by default. */
+export function createCalendar({ id, name, color, isOwned }: CalendarInfo): Calendar {
+  return {
+    id,
+    name,
+    color,
+    isOwned,
+    isEnabled: id === PRIMARY_CALENDAR_ID,
+    syncToken: null,
+    lastSyncAtMs: null,
+    lastSnapshotAtMs: null,
+    lastError: null,
+    failingSinceMs: null,
+    retryAtMs: null,
+    skippedEventCount: 0,
+  };
+}

@@ -1,0 +1,93 @@
+import { MINUTE_MS } from '../duration';
+
+export const ALARM_KINDS = ['primary', 'snooze', 'repeat', 'atStart', 'test'] as const;
+export const ALARM_STATES = [
+  'scheduled',
+  'tooSoon',
+  'ringing',
+  'snoozed',
+  'dismissed',
+  'joined',
+  'missed',
+  'cancelled',
+] as const;
+
+export type AlarmKind = (typeof ALARM_KINDS)[number];
+export type AlarmState = (typeof ALARM_STATES)[number];
+
+/** One ring of one meeting at one start time. */
+export interface AlarmInstance {
+  /** Also the `alarmId` by which the OS knows it. */
+  id: string;
+  meetingId: string;
+  meetingStartMs: number;
+  /** The meeting's `alarmGeneration` when this instance was planned. */
+  generation: number;
+  kind: AlarmKind;
+  state: AlarmState;
+  fireAtMs: number;
+  /** The number of snoozes that came before this ring. */
+  snoozesUsed: number;
+  /** Stays true after the state has left `tooSoon`, because the row keeps its badge. */
+  isTooSoon: boolean;
+  /** Kept so that the history outlives the meeting. */
+  title: string;
+  firedAtMs: number | null;
+  endedAtMs: number | null;
+  snoozedUntilMs: number | null;
+  hasSchedulingError: boolean;
+}
+
+export type AlarmIdentity = Pick<
+  AlarmInstance,
+  'meetingId' | 'meetingStartMs' | 'generation' | 'kind' | 'snoozesUsed'
+>;
+
+const LATE_RING_LIMIT_MS = 30 * MINUTE_MS;
+
+/** The id is derived from `identity`, so planning the same ring twice gives the same instance. */
+export function createAlarmInstance(
+  identity: AlarmIdentity,
+  title: string,
+  fireAtMs: number,
+): AlarmInstance {
+  const { meetingId, meetingStartMs, generation, kind, snoozesUsed } = identity;
+  return {
+    id: `${meetingId}_${meetingStartMs}_${generation}_${snoozesUsed}_${kind}`,
+    meetingId,
+    meetingStartMs,
+    generation,
+    kind,
+    state: 'scheduled',
+    fireAtMs,
+    snoozesUsed,
+    isTooSoon: false,
+    title,
+    firedAtMs: null,
+    endedAtMs: null,
+    snoozedUntilMs: null,
+    hasSchedulingError: false,
+  };
+}
+
+/** True if the instance has yet to ring. */
+export function isPending(instance: AlarmInstance): boolean {
+  return instance.state === 'scheduled' || instance.state === 'tooSoon';
+}
+
+/** True if the instance belongs in the plan: it is pending or ringing. */
+export function isActive(instance: AlarmInstance): boolean {
+  return isPending(instance) || instance.state === 'ringing';
+}
+
+export function getExpiresAtMs(instance: AlarmInstance): number {
+  return instance.meetingStartMs + LATE_RING_LIMIT_MS;
+}
+
+export function endInstance(
+  instance: AlarmInstance,
+  state: Exclude<AlarmState, 'scheduled' | 'tooSoon' | 'ringing'>,
+  endedAtMs: number,
+): AlarmInstance {
+  return { ...instance, state, endedAtMs };
+}

@@ -1,0 +1,29 @@
+import { normalizeText } from '../normalize-text';
+
+/** Letters and digits of the scripts that separate words with spaces: Latin, Greek, Cyrillic. */
+const WORD_CHARACTER_PATTERN = /[0-9a-z\u00e0-\u00f6\u00f8-\u052f]/;
+
+function isInsideWord(text: string, index: number): boolean {
+  return (
+    WORD_CHARACTER_PATTERN.test(text.charAt(index - 1)) &&
+    WORD_CHARACTER_PATTERN.test(text.charAt(index))
+  );
+}
+
+function containsWholeWords(text: string, words: string): boolean {
+  if (words === '') return false;
+  for (let index = text.indexOf(words); index >= 0; index = text.indexOf(words, index + 1)) {
+    if (!isInsideWord(text, index) && !isInsideWord(text, index + words.length)) return true;
+  }
+  return false;
+}
+
+/**
+ * Returns the first of `keywords` that `title` contains as whole words, so that "art" does not
+ * silence "Quarterly planning". Chinese has no word boundaries and matches anywhere.
+ */
+export function findKeyword(title: string, keywords: readonly string[]): string | null {
+  if (keywords.length === 0) return null;
+  const text = normalizeText(title);
+  return keywords.find((keyword) => containsWholeWords(text, normalizeText(keyword))) ?? null;
+}

@@ -1,0 +1,44 @@
+import type { Meeting } from '../meeting';
+import type { AlarmInputs } from './alarm-inputs';
+import { endInstance, isActive, isPending, type AlarmInstance } from './alarm-instance';
+import { applyHorizon, type AlarmSequence, type HorizonResult } from './apply-horizon';
+import { getAlarmStatus } from './get-alarm-status';
+import { TEST_MEETING_ID } from './test-alarm';
+
+export interface PlanInputs extends AlarmInputs {
+  /** The confirmed meetings, each once. */
+  meetings: readonly Meeting[];
+}
+
+export interface AlarmPlan extends HorizonResult {
+  /** The rows to store in place of the given instances. A dropped pending alarm leaves no row. */
+  instances: AlarmInstance[];
+}
+
+function getSequences(inputs: PlanInputs): AlarmSequence[] {
+  if (!inputs.settings.isOnboarded) return [];
+  const testAlarms = (inputs.alarmInstances.get(TEST_MEETING_ID) ?? []).filter(isActive);
+  return [
+    testAlarms,
+    ...inputs.meetings.map((meeting) => getAlarmStatus(meeting, inputs).alarms),
+  ].filter((alarms): alarms is AlarmSequence => alarms.length > 0);
+}
+
+/** Returns what the OS must hold now. Planning its own result again changes nothing. */
+export function planAlarms(inputs: PlanInputs): AlarmPlan {
+  const horizon = applyHorizon(getSequences(inputs), inputs);
+  const stored = [...inputs.alarmInstances.values()].flat();
+  const refusedIds = new Set(stored.filter((row) => row.hasSchedulingError).map(({ id }) => id));
+  const titles = new Map(inputs.meetings.map(({ id, title }) => [id, title]));
+  const alarms = horizon.alarms.map((alarm) => ({
+    ...alarm,
+    title: titles.get(alarm.meetingId) ?? alarm.title,
+    hasSchedulingError: refusedIds.has(alarm.id),
+  }));
+
+  const plannedIds = new Set(alarms.map(({ id }) => id));
+  const ended = stored
+    .filter((row) => !plannedIds.has(row.id) && !isPending(row))
+    .map((row) => (row.state === 'ringing' ? endInstance(row, 'cancelled', inputs.nowMs) : row));
+  return { ...horizon, alarms, instances: [...ended, ...alarms] };
+}

@@ -1,0 +1,66 @@
+import type { Calendar } from './calendar';
+import type { DeviceConditionId, DeviceStatus, PermissionId } from './device-status';
+import { DAY_MS } from './duration';
+import { summarizeSync } from './sync/sync-policy';
+
+const STALE_SYNC_AGE_MS = DAY_MS;
+const SHORT_HORIZON_MS = DAY_MS;
+
+export type ProblemId =
+  | PermissionId
+  | DeviceConditionId
+  /** The OS refused an alarm, or the plan could not be handed over. */
+  | 'scheduling'
+  /** This iOS version has no AlarmKit, so silent mode mutes alarms. */
+  | 'notificationFallback'
+  | 'reconnect'
+  /** The last successful sync is more than a day old. */
+  | 'staleSync'
+  /** The plan is full less than a day ahead. */
+  | 'shortHorizon';
+
+export interface Problem {
+  id: ProblemId;
+  /** `danger`: an alarm may not ring or be seen. `warning`: it rings, but something may be off. */
+  severity: 'danger' | 'warning';
+}
+
+export interface ProblemInputs {
+  deviceStatus: DeviceStatus;
+  calendars: readonly Calendar[];
+  hasSchedulingError: boolean;
+  firstUnplannedAtMs: number | null;
+  nowMs: number;
+}
+
+/** Returns everything that can stop an alarm now, the most serious first. */
+export function getProblems(inputs: ProblemInputs): Problem[] {
+  const { deviceStatus, firstUnplannedAtMs, nowMs } = inputs;
+  const { permissions, conditions, usesNotificationFallback } = deviceStatus;
+  const { error, lastSyncAtMs } = summarizeSync(inputs.calendars);
+  const isMissing = (id: PermissionId): boolean => (permissions[id] ?? 'granted') !== 'granted';
+  // AlarmKit rings without the notification permission; only the notices are lost.
+  const hasAlarmKit = permissions.alarmKit === 'granted';
+
+  const checks: [ProblemId, Problem['severity'], boolean][] = [
+    ['notifications', 'danger', isMissing('notifications') && !hasAlarmKit],
+    ['scheduling', 'danger', inputs.hasSchedulingError],
+    ['battery', 'danger', conditions.battery === 'blocking'],
+    ['alarmKit', 'danger', isMissing('alarmKit')],
+    ['exactAlarms', 'danger', isMissing('exactAlarms')],
+    ['doNotDisturbMode', 'danger', conditions.doNotDisturbMode === 'blocking'],
+    ['alarmVolume', 'danger', conditions.alarmVolume === 'blocking'],
+    ['fullScreen', 'danger', isMissing('fullScreen')],
+    ['reconnect', 'danger', error === 'reconnect'],
+    ['notificationFallback', 'danger', usesNotificationFallback && !isMissing('alarmKit')],
+    ['staleSync', 'warning', lastSyncAtMs !== null && nowMs - lastSyncAtMs > STALE_SYNC_AGE_MS],
+    [
+      'shortHorizon',
+      'warning',
+      firstUnplannedAtMs !== null && firstUnplannedAtMs - nowMs < SHORT_HORIZON_MS,
+    ],
+    ['notifications', 'warning', isMissing('notifications') && hasAlarmKit],
+    ['doNotDisturb', 'warning', isMissing('doNotDisturb')],
+  ];
+  return checks.filter(([, , isPresent]) => isPresent).map(([id, severity]) => ({ id, severity }));
+}

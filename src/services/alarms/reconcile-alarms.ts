@@ -1,0 +1,97 @@
+import { readCurrentAlarmInstances, replaceAlarmInstances } from '../../database/alarm-queries';
+import type { AlarmEvent } from '../../domain/alarm-plan';
+import { indexByMeetingId } from '../../domain/alarms/alarm-inputs';
+import type { AlarmInstance } from '../../domain/alarms/alarm-instance';
+import { applyAlarmAction, type AlarmAction } from '../../domain/alarms/apply-alarm-action';
+import {
+  applyAlarmEvents,
+  expireOverdueAlarms,
+  isOverdue,
+} from '../../domain/alarms/apply-alarm-events';
+import { createPlanEntries } from '../../domain/alarms/create-plan-entries';
+import { planAlarms, type AlarmPlan } from '../../domain/alarms/plan-alarms';
+import { DAY_MS } from '../../domain/duration';
+import { logFailure } from '../log-failure';
+import type { ServiceContext } from '../service-context';
+import { getAlarmTexts, notifyMissedAlarms, updateHorizonNotice } from './alarm-notifications';
+
+/** Instances of meetings that started this long ago are history, not input to the planner. */
+const INSTANCE_LOOKBACK_MS = 2 * DAY_MS;
+
+interface CommittedPlan extends AlarmPlan {
+  /** The alarms that were missed without the scheduler's knowledge. */
+  overdueAlarms: AlarmInstance[];
+}
+
+/** Applies `events`, then `action`, and stores the resulting plan in one transaction. */
+function commitPlan(
+  { clock, database, store }: ServiceContext,
+  events: AlarmEvent[],
+  action?: AlarmAction,
+): CommittedPlan {
+  const nowMs = clock.getNowMs();
+  const timeZone = clock.getTimeZone();
+  const state = { ...store.getState(), nowMs, timeZone };
+  const stored = readCurrentAlarmInstances(database, nowMs - INSTANCE_LOOKBACK_MS);
+  const reported = applyAlarmEvents(stored, events);
+  let alarmInstances = indexByMeetingId(expireOverdueAlarms(reported, nowMs));
+  if (action !== undefined) {
+    alarmInstances = indexByMeetingId(applyAlarmAction(action, { ...state, alarmInstances }));
+  }
+  const plan = planAlarms({ ...state, alarmInstances });
+  replaceAlarmInstances(database, stored, plan.instances);
+  store.setState({
+    nowMs,
+    timeZone,
+    alarmInstances: indexByMeetingId(plan.instances),
+    firstUnplannedAtMs: plan.firstUnplannedAtMs,
+  });
+  return { ...plan, overdueAlarms: reported.filter((instance) => isOverdue(instance, nowMs)) };
+}
+
+/** Hands the plan to the OS and stores which alarms it refused. */
+async function schedulePlan(context: ServiceContext, plan: AlarmPlan): Promise<void> {
+  const { alarmScheduler, database, store } = context;
+  const entries = createPlanEntries(plan.alarms, store.getState().settings, (alarm) =>
+    getAlarmTexts(context, alarm),
+  );
+  const refusedIds = new Set(await alarmScheduler.replaceAlarms(entries));
+  const instances = plan.instances.map((instance) => ({
+    ...instance,
+    hasSchedulingError: refusedIds.has(instance.id),
+  }));
+  if (replaceAlarmInstances(database, plan.instances, instances)) {
+    store.setState({ alarmInstances: indexByMeetingId(instances) });
+  }
+  store.setState({ hasSchedulingError: refusedIds.size > 0 });
+}
+
+async function runReconcile(context: ServiceContext, action?: AlarmAction): Promise<void> {
+  const { alarmScheduler } = context;
+  const events = await alarmScheduler.getPendingEvents();
+  const plan = commitPlan(context, events, action);
+  await schedulePlan(context, plan);
+  if (events.length > 0) {
+    await alarmScheduler.acknowledgeEvents(events.map(({ eventId }) => eventId));
+  }
+  await logFailure(context, 'notifyMissedAlarms', notifyMissedAlarms(context, plan.overdueAlarms));
+  await logFailure(context, 'updateHorizonNotice', updateHorizonNotice(context, plan));
+}
+
+/**
+ * Makes the OS alarms match the meetings, the settings and the user's `action`. Every trigger ends
+ * here. It is idempotent and its calls run one at a time. It never rejects: a failure is logged,
+ * shown through `hasSchedulingError`, and resolves to false.
+ */
+export function reconcileAlarms(context: ServiceContext, action?: AlarmAction): Promise<boolean> {
+  return context.locks.reconcile.runExclusive(async () => {
+    try {
+      await runReconcile(context, action);
+      return true;
+    } catch (error) {
+      context.logger.logError('reconcileAlarms failed', error);
+      context.store.setState({ hasSchedulingError: true });
+      return false;
+    }
+  });
+}

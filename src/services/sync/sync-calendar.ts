@@ -1,0 +1,95 @@
+import { updateCalendar } from '../../database/account-queries';
+import { readSyncedMeetingRows, upsertSyncedMeetingRows } from '../../database/meeting-queries';
+import { writeSeriesOverrides } from '../../database/series-queries';
+import type { Calendar, CalendarSnapshot } from '../../domain/calendar';
+import { mergeSnapshot } from '../../domain/sync/merge-snapshot';
+import {
+  getFailurePatch,
+  getSuccessPatch,
+  isSnapshotDue,
+  SNAPSHOT_FUTURE_MS,
+  SNAPSHOT_PAST_MS,
+} from '../../domain/sync/sync-policy';
+import { reconcileAlarms } from '../alarms/reconcile-alarms';
+import { readAccountState, readMeetingState } from '../read-stored-state';
+import type { ServiceContext } from '../service-context';
+import { toSyncError } from './sync-result';
+
+export function patchCalendar(context: ServiceContext, id: string, patch: Partial<Calendar>): void {
+  updateCalendar(context.database, id, patch);
+  context.store.setState(readAccountState(context.database));
+}
+
+/** Stores the meetings and the token in one transaction. Returns true if a meeting changed. */
+function commitSnapshot(
+  { clock, database, randomSource, store }: ServiceContext,
+  calendar: Calendar,
+  snapshot: CalendarSnapshot,
+): boolean {
+  const nowMs = clock.getNowMs();
+  const { seriesOverrides } = store.getState();
+  const { changedRows, previousSeriesKeys } = mergeSnapshot({
+    calendar,
+    snapshot,
+    storedRows: readSyncedMeetingRows(database),
+    timeZone: clock.getTimeZone(),
+    nowMs,
+    createId: () => randomSource.createUuid(),
+  });
+  database.transaction((transaction) => {
+    upsertSyncedMeetingRows(transaction, changedRows);
+    for (const [seriesKey, previousKey] of previousSeriesKeys) {
+      const overrides = seriesOverrides.get(previousKey);
+      if (overrides !== undefined && !seriesOverrides.has(seriesKey)) {
+        writeSeriesOverrides(transaction, seriesKey, overrides);
+      }
+    }
+    updateCalendar(transaction, calendar.id, {
+      ...getSuccessPatch(snapshot.syncToken, nowMs),
+      lastSnapshotAtMs: nowMs,
+      skippedEventCount: snapshot.skippedEventIds.length,
+    });
+  });
+  const hasChanges = changedRows.length > 0;
+  store.setState({ ...readAccountState(database), ...(hasChanges && readMeetingState(database)) });
+  return hasChanges;
+}
+
+/**
+ * Syncs one calendar. The sync token only detects a change; a snapshot is the only writer of
+ * meetings. A failure is stored on the calendar and leaves its meetings and alarms as they are.
+ */
+export async function syncCalendar(
+  context: ServiceContext,
+  calendar: Calendar,
+  forcesSnapshot: boolean,
+): Promise<void> {
+  const { accountVersion, calendarSource, clock, store } = context;
+  const { id, syncToken } = calendar;
+  // The user may disconnect the account or disable the calendar while a request is in flight.
+  const isDiscarded = (): boolean =>
+    context.accountVersion !== accountVersion ||
+    !store.getState().calendars.some((stored) => stored.id === id && stored.isEnabled);
+
+  try {
+    if (syncToken !== null && !forcesSnapshot && !isSnapshotDue(calendar, clock.getNowMs())) {
+      const check = await calendarSource.checkForChanges(id, syncToken);
+      if (isDiscarded()) return;
+      if (!check.hasChanges) {
+        patchCalendar(context, id, getSuccessPatch(check.syncToken, clock.getNowMs()));
+        return;
+      }
+      patchCalendar(context, id, { syncToken: null });
+    }
+    const nowMs = clock.getNowMs();
+    const window = { fromMs: nowMs - SNAPSHOT_PAST_MS, untilMs: nowMs + SNAPSHOT_FUTURE_MS };
+    const snapshot = await calendarSource.fetchSnapshot(id, window);
+    if (isDiscarded()) return;
+    // A cancelled meeting must not ring while a slower calendar is still syncing.
+    if (commitSnapshot(context, calendar, snapshot)) await reconcileAlarms(context);
+  } catch (error) {
+    if (isDiscarded()) return;
+    const failure = toSyncError(context, error);
+    patchCalendar(context, id, getFailurePatch(calendar, failure, clock.getNowMs()));
+  }
+}
