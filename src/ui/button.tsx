@@ -21,8 +21,8 @@ const VARIANTS = {
 const SIZES = {
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 18, iconSize: 18, textVariant: 'label' },
   medium: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 18, iconSize: 18, textVariant: 'body' },
-  large: { minHeight: 56, paddingHorizontal: SPACING.xl, iconSize: 22, textVariant: 'button' },
-  ring: { minHeight: 64, paddingHorizontal: SPACING.xl, iconSize: 22, textVariant: 'button' },
+  large: { minHeight: 56, paddingHorizontal: SPACING.lg, iconSize: 22, textVariant: 'button' },
+  ring: { minHeight: 64, paddingHorizontal: SPACING.lg, iconSize: 22, textVariant: 'button' },
 } as const;
 
 interface ButtonProps {
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   loading: { opacity: 1 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableBase } from './pressable-base';
 import { MIN_TITLE_WIDTH, RowContent, type RowContentProps } from './row-content';
 import { createThemedStyles } from './theme/create-themed-styles';
-import { useFontScale } from './theme/font-scale';
+import { useFontScale, useIsLargeText } from './theme/font-scale';
 import { SPACING } from './theme/metrics';
 
 const ICON_COLUMN_WIDTH = 46;
@@ -40,6 +40,7 @@ export function RowLayout({
   const flexBasis =
     MIN_TITLE_WIDTH * fontScale + (contentProps.icon ? ICON_COLUMN_WIDTH : 0) + SPACING.lg;
   const mainStyle = [styles.main, { flexBasis }, Boolean(trailing) && styles.mainBesideTrailing];
+  const isTall = useIsLargeText() || contentProps.explanation !== undefined;
   const content = <RowContent {...contentProps} />;
   return (
     <View style={styles.row}>
@@ -59,7 +60,9 @@ export function RowLayout({
           {content}
         </View>
       )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing ? (
+        <View style={[styles.trailing, isTall && styles.tallTrailing]}>{trailing}</View>
+      ) : null}
     </View>
   );
 }
@@ -67,12 +70,12 @@ export function RowLayout({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   main: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.lg, paddingRight: SPACING.lg },
-  mainBesideTrailing: { paddingRight: 0 },
+  mainBesideTrailing: { paddingRight: SPACING.sm },
+  tallTrailing: { paddingVertical: 10 },
   trailing: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.sm,
     paddingRight: SPACING.lg,
     paddingVertical: SPACING.xs,
   },

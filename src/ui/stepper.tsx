@@ -44,7 +44,7 @@ export function Stepper({
       >
         <Icon icon={Minus} size={16} />
       </PressableBase>
-      <Text weight="semibold" align="center" isTabular>
+      <Text weight="semibold" align="center" isTabular style={styles.value}>
         {valueText}
       </Text>
       <PressableBase
@@ -71,5 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.tile,
     backgroundColor: colors.surfaceVariant,
   },
+  value: { paddingVertical: SPACING.sm },
   button: { alignItems: 'center' },
 }));
