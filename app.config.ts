@@ -10,6 +10,7 @@ if (!/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/.test(applicationId)) {
 const oauthRedirectUrl = `${applicationId}:/oauth2redirect`;
 
 const ACCENT_COLOR = '#4144D6';
+const DARK_ACCENT_COLOR = '#AEB2FF';
 const LIGHT_BACKGROUND_COLOR = '#F3F4F9';
 const DARK_BACKGROUND_COLOR = '#0C0D18';
 
@@ -127,16 +128,8 @@ const config: ExpoConfig = {
         },
       },
     ],
-    [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: { colorAccent: { light: ACCENT_COLOR } },
-          timePicker: { numbersSelectorColor: { light: ACCENT_COLOR } },
-        },
-      },
-    ],
     ['react-native-app-auth', { redirectUrls: [oauthRedirectUrl] }],
+    ['./plugins/with-android-accent', { light: ACCENT_COLOR, dark: DARK_ACCENT_COLOR }],
     './plugins/with-android-privacy',
   ],
   extra: { oauthRedirectUrl },
