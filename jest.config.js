@@ -1,7 +1,14 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const babelTransform = expoPreset.transform['\\.[jt]sx?$'];
-const esmPackages = ['@shopify/flash-list', 'lucide-react-native', 'entities', 'linkify-it'];
+const esmPackages = [
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'entities',
+  'linkify-it',
+  'fast-check',
+  'pure-rand',
+];
 const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
   pattern.replace('|expo|', `|expo|${esmPackages.join('|')}|`),
 );
