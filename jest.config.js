@@ -5,7 +5,6 @@ const esmPackages = [
   '@shopify/flash-list',
   'lucide-react-native',
   'entities',
-  'linkify-it',
   'fast-check',
   'pure-rand',
 ];
