@@ -36,9 +36,13 @@ const NETWORK_ERROR_CODES = new Set([
 ]);
 const SERVER_ERROR_CODES = new Set(['server_error', 'temporarily_unavailable', 'internal_failure']);
 
-/** There is no cancel code. iOS localizes its message, except for the error domain and number. */
+/**
+ * There is no cancel code. Android reports a null intent if the browser activity ends without a
+ * result. iOS localizes its message, except for the error domain and number.
+ */
 function isCancellation(code: string, message: string): boolean {
-  if (code === 'authentication_error') return message.includes('User cancelled flow');
+  if (code === 'authentication_error')
+    return /User cancelled flow|Data intent is null/.test(message);
   return (
     code === 'authentication_failed' &&
     message.includes('org.openid.appauth.general') &&
