@@ -1,4 +1,5 @@
-import { findBestLink, type RankedLink } from './find-best-link.ts';
+import { findBestLink } from './find-best-link.ts';
+import { findSchemelessCallUrl } from './find-schemeless-call-url.ts';
 import { MAX_URL_LENGTH } from './parse-http-url.ts';
 import { unwrapRedirects } from './unwrap-redirects.ts';
 
@@ -6,23 +7,24 @@ function getProperty(value: unknown, key: string): unknown {
   return typeof value === 'object' && value !== null ? Reflect.get(value, key) : undefined;
 }
 
-function readUrlField(value: unknown): string | null {
-  const link = typeof value === 'string' ? unwrapRedirects(value.trim()) : null;
-  return link !== null && link.url.length <= MAX_URL_LENGTH ? link.url : null;
+function readTextField(value: unknown, key: string): string {
+  const text = getProperty(value, key);
+  return typeof text === 'string' ? text : '';
 }
 
-function readTextField(value: unknown): RankedLink | null {
-  return typeof value === 'string' ? findBestLink(value) : null;
+function readUrlField(value: unknown, key: string): string | null {
+  const link = unwrapRedirects(readTextField(value, key).trim());
+  return link !== null && link.url.length <= MAX_URL_LENGTH ? link.url : null;
 }
 
 function findConferenceUrl(event: unknown): string | null {
   const entryPoints = getProperty(getProperty(event, 'conferenceData'), 'entryPoints');
   for (const entryPoint of Array.isArray(entryPoints) ? entryPoints : []) {
     if (getProperty(entryPoint, 'entryPointType') !== 'video') continue;
-    const url = readUrlField(getProperty(entryPoint, 'uri'));
+    const url = readUrlField(entryPoint, 'uri');
     if (url !== null) return url;
   }
-  return readUrlField(getProperty(event, 'hangoutLink'));
+  return readUrlField(event, 'hangoutLink');
 }
 
 /**
@@ -34,11 +36,12 @@ export function extractJoinUrl(event: unknown): string | null {
   const conferenceUrl = findConferenceUrl(event);
   if (conferenceUrl !== null) return conferenceUrl;
 
-  const locationLink = readTextField(getProperty(event, 'location'));
+  const location = readTextField(event, 'location');
+  const locationLink = findBestLink(location);
   if (locationLink?.kind === 'call') return locationLink.url;
 
-  const descriptionLink = readTextField(getProperty(event, 'description'));
+  const descriptionLink = findBestLink(readTextField(event, 'description'));
   if (descriptionLink?.kind === 'call') return descriptionLink.url;
 
-  return (locationLink ?? descriptionLink)?.url ?? null;
+  return findSchemelessCallUrl(location) ?? (locationLink ?? descriptionLink)?.url ?? null;
 }

@@ -9,14 +9,21 @@ export interface MeetingService {
   isStream?: true;
 }
 
-/** Any path but the pages that a vendor's invitation links to beside the room. */
-const ROOM =
-  /^\/(?:#\/?)?(?!(?:about|apps?|blog|contact|docs|downloads?|faq|features|help|information|install|legal|login|pricing|privacy|signin|signup|static|support|terms|test)(?:[/?#.]|$))[^/?#]/i;
+/** Any path on a host that serves only calls, except Jitsi's dial-in page. */
+const ROOM = /^\/(?!(?:[^/]+\/)?static\/)(?:#\/?)?[^/?#]/;
+
+/** Any path on a host that also serves the vendor's website, except its usual pages. */
+const WEBSITE_ROOM =
+  /^\/(?!(?:about|apps?|blog|contact|docs|downloads?|faq|features|help|information|install|legal|login|pricing|privacy|signin|signup|support|terms)(?:[/?#.]|$))[^/?#]/i;
+
+/** For a service whose rooms are subdomains. */
+const ANY_RESOURCE = /^/;
 
 function defineService(name: string, domains: string, joinPattern: RegExp): MeetingService {
   return { name, domains: domains.split(' '), joinPattern };
 }
 
+// One service a line, so that the list reads as a table.
 // prettier-ignore
 export const MEETING_SERVICES: readonly MeetingService[] = [
   defineService('Google Meet', 'meet.google.com', /^\/(?:_meet\/)?(?:[a-z]{3}-[a-z]{4}-[a-z]{3}(?![a-z])|[a-z]{10}(?:[/?#]|$)|lookup\/.)/i),
@@ -24,9 +31,9 @@ export const MEETING_SERVICES: readonly MeetingService[] = [
   defineService('Google Meet', 'g.co', /^\/meet\/./i),
   defineService('Hangouts', 'hangouts.google.com', /^\/(?:call|group|hangouts)\/./i),
   defineService('Google Duo', 'duo.app.goo.gl', ROOM),
-  defineService('Zoom', 'zoom.us zoom.com zoom.com.cn zoom.de zoom-x.us zoom-x.com zoom-x.com.cn zoom-x.de zoomgov.com', /^\/(?:[jsw]\/\w|my\/.|wc\/(?:join\/)?\d|(?:webinar|meeting)\/(?:register\/.|\d)|join\?.*confno=)/i),
+  defineService('Zoom', 'zoom.us zoom.com zoom.com.cn zoom.de zoom-x.us zoom-x.com zoom-x.com.cn zoom-x.de zoomgov.com', /^\/(?:(?:[jsw]|ej)\/\w|(?!u\/)[a-z]{1,2}\/\d{5}|my\/.|wc\/(?:join\/)?\d|(?:webinar|meeting)\/(?:register\/.|\d)|join\?.*confno=)/i),
   defineService('Zoom', 'reclaim.ai', /^\/z\/./i),
-  defineService('Zoom', 'zm.page', /^/),
+  defineService('Zoom', 'zm.page', ANY_RESOURCE),
   defineService('Zhumu', 'zhumu.com', /^\/(?:j|wc\/join)\/\d/i),
   defineService('Teams', 'teams.microsoft.com teams.microsoft.us teams.live.com teams.cloud.microsoft teams.microsoftonline.cn', /^\/(?:(?:(?:_|v2\/)(?:\?[^#]*)?#\/)?(?:l\/meetup-join\/.|meet\/\d)|dl\/launcher\/launcher\.html\?.*type=meet)/i),
   defineService('Teams', 'events.teams.microsoft.com', /^\/event\/./i),
@@ -42,29 +49,30 @@ export const MEETING_SERVICES: readonly MeetingService[] = [
   defineService('RingCentral', 'ringcentral.com', /^\/(?:j|join|my|conf\/on|webinar)\/./i),
   defineService('BlueJeans', 'bluejeans.com', /^\/(?!numbers|premium-numbers)[^/?#]/i),
   defineService('Demio', 'event.demio.com', ROOM),
-  defineService('join.me', 'join.me', ROOM),
-  defineService('Whereby', 'whereby.com', ROOM),
-  defineService('Dialpad', 'uberconference.com meetings.dialpad.com', ROOM),
+  defineService('join.me', 'join.me', WEBSITE_ROOM),
+  defineService('Whereby', 'whereby.com', WEBSITE_ROOM),
+  defineService('Dialpad', 'uberconference.com meetings.dialpad.com', WEBSITE_ROOM),
   defineService('Blizz', 'go.blizz.com', ROOM),
   defineService('TeamViewer', 'go.teamviewer.com', ROOM),
-  defineService('VSee', 'vsee.com', ROOM),
+  defineService('VSee', 'vsee.com', WEBSITE_ROOM),
   defineService('StarLeaf', 'meet.starleaf.com', ROOM),
   defineService('VooV', 'voovmeeting.com', /^\/(?:dm|dw|p|s)\/./i),
   defineService('腾讯会议', 'meeting.tencent.com', /^\/(?:dm|dw|p|s)\/./i),
   defineService('Lifesize', 'call.lifesizecloud.com', /^\/(?!otherways)[^/?#]/i),
-  defineService('Around', 'around.co', ROOM),
+  defineService('Around', 'around.co', WEBSITE_ROOM),
   defineService('Jam', 'jam.systems', ROOM),
   defineService('Discord', 'discord.gg', ROOM),
   defineService('Discord', 'discord.com discordapp.com', /^\/(?:channels|events|invite)\/./i),
   defineService('Collaborate', 'bbcollab.com', ROOM),
   defineService('CoScreen', 'join.coscreen.co', ROOM),
-  defineService('oVice', 'ovice.in ovice.com', ROOM),
-  defineService('Preply', 'preply.com', ROOM),
-  defineService('Demodesk', 'demodesk.com', ROOM),
+  defineService('oVice', 'ovice.in', ANY_RESOURCE),
+  defineService('oVice', 'ovice.com', WEBSITE_ROOM),
+  defineService('Preply', 'preply.com', WEBSITE_ROOM),
+  defineService('Demodesk', 'demodesk.com', WEBSITE_ROOM),
   defineService('Chorus', 'go.chorus.ai', ROOM),
   defineService('Gong', 'join.gong.io', ROOM),
   defineService('SuitConference', 'conference.istesuit.com', ROOM),
-  defineService('Doxy.me', 'doxy.me', ROOM),
+  defineService('Doxy.me', 'doxy.me', WEBSITE_ROOM),
   defineService('Meetecho', 'meetings.conf.meetecho.com', ROOM),
   defineService('Proton Meet', 'meet.proton.me', /^\/join\/./i),
   defineService('Chime', 'chime.aws', /^\/(?:meetings\/)?\d/i),
@@ -84,7 +92,7 @@ export const MEETING_SERVICES: readonly MeetingService[] = [
   defineService('Slack', 'app.slack.com', /^\/huddle\/./i),
   defineService('Gather', 'gather.town', /^\/app\/./i),
   defineService('Pop', 'pop.com', /^\/j\/./i),
-  defineService('Livestorm', 'app.livestorm.com app.livestorm.co', /^\/p\/./i),
+  defineService('Livestorm', 'app.livestorm.com app.livestorm.co', WEBSITE_ROOM),
   defineService('Tuple', 'tuple.app', /^\/c\/./i),
   defineService('Pumble', 'meet.pumble.com', ROOM),
   defineService('Cal Video', 'cal.com', /^\/video\/./i),

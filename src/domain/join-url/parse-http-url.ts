@@ -1,4 +1,4 @@
-/** The longest URL that is stored. A Teams link, the longest common kind, has about 300 characters. */
+/** The longest URL that is stored. A Teams link has about 300 characters. */
 export const MAX_URL_LENGTH = 2048;
 
 export interface HttpUrlParts {
@@ -22,6 +22,8 @@ const HTTP_URL_PATTERN = new RegExp(
     `([${HOST_LETTERS}][${HOST_LETTERS}.-]{0,252}|\\[[0-9A-Fa-f:.]{2,45}\\])(?::(\\d{1,5}))?` +
     '([/?#][^\\s\\x00-\\x1f\\x7f]*)?$',
 );
+/** An empty label, or a word of running text after a scheme that stands alone. */
+const INVALID_HOST_PATTERN = new RegExp(`\\.\\.|^[${UNSPACED_LETTERS}][^.]*$`);
 const MAX_PORT = 65535;
 
 /**
@@ -30,6 +32,6 @@ const MAX_PORT = 65535;
  */
 export function parseHttpUrl(url: string): HttpUrlParts | null {
   const [, host, port = '0', resource = ''] = HTTP_URL_PATTERN.exec(url) ?? [];
-  if (host === undefined || host.includes('..') || Number(port) > MAX_PORT) return null;
+  if (host === undefined || INVALID_HOST_PATTERN.test(host) || Number(port) > MAX_PORT) return null;
   return { host: (host.endsWith('.') ? host.slice(0, -1) : host).toLowerCase(), resource };
 }

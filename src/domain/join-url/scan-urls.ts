@@ -12,8 +12,11 @@ const INVISIBLE_PATTERN = /<wbr ?\/?>|<\/wbr>|<u><\/u>|[\u00ad\u200b-\u200f\u206
 
 /** Markup before a URL that is not a link: an image, a namespace, a style or a document type. */
 const RESOURCE_PREFIX_PATTERN =
-  /(?:\s(?:src|srcset|background|itemtype|xmlns(?::\w+)?)=["']?|\burl\(["']?|\/\/EN"\s+")$/i;
+  /(?:\s(?:src|srcset|background|itemtype|xmlns(?::\w+)?)=["']?|(?::|@import) ?url\(["']?|\/\/EN"\s+")$/i;
 const RESOURCE_PREFIX_LENGTH = 20;
+
+/** An `href` is taken whole, unless an editor's link detection appended text in another script. */
+const PRINTABLE_ASCII_PATTERN = /^[!-~]+$/;
 
 /** Removes invisible characters and decodes the entities that end in a semicolon. */
 export function decodeUrlText(text: string): string {
@@ -37,7 +40,10 @@ export function scanUrls(text: string, visitUrl: (url: string) => boolean): void
 
     const prefix = text.slice(Math.max(0, match.index - RESOURCE_PREFIX_LENGTH), match.index);
     if (RESOURCE_PREFIX_PATTERN.test(prefix)) continue;
-    if (scanToken(decodeUrlText(match[0]), prefix.slice(-1), visitUrl)) return;
+
+    const token = decodeUrlText(match[0]);
+    const isExactUrl = prefix.endsWith('href="') && PRINTABLE_ASCII_PATTERN.test(token);
+    if (isExactUrl ? visitUrl(token) : scanToken(token, prefix.slice(-1), visitUrl)) return;
   }
 }
 
@@ -52,8 +58,9 @@ function scanToken(
     const startIndex = SCHEME_PATTERN.exec(token)?.index;
     if (startIndex === undefined) return false;
 
-    const url = readBareUrl(token, startIndex, token[startIndex - 1] ?? precedingCharacter);
+    const openingCharacter = token[startIndex - 1] ?? precedingCharacter;
+    const { url, scanEndIndex } = readBareUrl(token, startIndex, openingCharacter);
     if (visitUrl(url)) return true;
-    tokenIndex = startIndex + url.length;
+    tokenIndex = scanEndIndex;
   }
 }
