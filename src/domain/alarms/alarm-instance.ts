@@ -75,9 +75,13 @@ export function isPending(instance: AlarmInstance): boolean {
   return instance.state === 'scheduled' || instance.state === 'tooSoon';
 }
 
+export function isRinging(instance: AlarmInstance): boolean {
+  return instance.state === 'ringing';
+}
+
 /** True if the instance belongs in the plan: it is pending or ringing. */
 export function isActive(instance: AlarmInstance): boolean {
-  return isPending(instance) || instance.state === 'ringing';
+  return isPending(instance) || isRinging(instance);
 }
 
 export function getExpiresAtMs(instance: AlarmInstance): number {

@@ -1,4 +1,4 @@
-import { endInstance, isActive, isPending, type AlarmInstance } from './alarm-instance';
+import { endInstance, isActive, isPending, isRinging, type AlarmInstance } from './alarm-instance';
 import { FINAL_LEAD_MS } from './get-active-alarms';
 import { getRingingMeetings } from './get-ringing-meetings';
 import type { PlanInputs } from './plan-alarms';
@@ -38,7 +38,7 @@ function createSnoozeTransition(listedIds: readonly string[], inputs: PlanInputs
  */
 function findJoinedInstance(meetingId: string, inputs: PlanInputs): AlarmInstance | undefined {
   const instances = inputs.alarmInstances.get(meetingId) ?? [];
-  const ringing = instances.find(({ state }) => state === 'ringing');
+  const ringing = instances.find(isRinging);
   if (ringing !== undefined) return ringing;
   const pending = instances.filter(isPending);
   if (pending.some(({ kind }) => kind === 'primary')) return undefined;

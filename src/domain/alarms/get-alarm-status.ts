@@ -1,6 +1,6 @@
 import type { Meeting } from '../meeting';
 import type { AlarmInputs } from './alarm-inputs';
-import type { AlarmInstance, AlarmKind } from './alarm-instance';
+import { isRinging, type AlarmInstance, type AlarmKind } from './alarm-instance';
 import { deferPastPause, getActiveAlarms, type MeetingAlarmState } from './get-active-alarms';
 import { getFilterReason, type FilterReason } from './get-filter-reason';
 import { resolveAlarmChoices } from './resolve-alarm-choices';
@@ -64,7 +64,7 @@ function getOutcome(instances: readonly AlarmInstance[]): AlarmOutcome | null {
 }
 
 function getPhase(alarms: AlarmInstance[], instances: readonly AlarmInstance[]): AlarmPhase {
-  if (alarms.some(({ state }) => state === 'ringing')) return { type: 'ringing' };
+  if (alarms.some(isRinging)) return { type: 'ringing' };
   const [next] = alarms;
   if (next !== undefined) return { type: 'scheduled', kind: next.kind, fireAtMs: next.fireAtMs };
   const outcome = getOutcome(instances);

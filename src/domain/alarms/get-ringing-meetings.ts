@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../duration';
 import type { Meeting } from '../meeting';
-import type { AlarmInstance } from './alarm-instance';
+import { isRinging, type AlarmInstance } from './alarm-instance';
 import type { PlanInputs } from './plan-alarms';
 import { resolveAlarmChoices } from './resolve-alarm-choices';
 
@@ -47,7 +47,7 @@ function compareForRingScreen(first: RingingMeeting, second: RingingMeeting): nu
 /** Returns each meeting that is ringing once: the earliest first, and a call before the others. */
 export function getRingingMeetings(inputs: PlanInputs): RingingMeeting[] {
   const ringingAlarms = [...inputs.alarmInstances.values()]
-    .map((instances) => instances.find(({ state }) => state === 'ringing'))
+    .map((instances) => instances.find(isRinging))
     .filter((alarm) => alarm !== undefined);
   if (ringingAlarms.length === 0) return [];
 
@@ -59,4 +59,8 @@ export function getRingingMeetings(inputs: PlanInputs): RingingMeeting[] {
       return { meetingId: alarm.meetingId, meeting, alarm, snooze };
     })
     .sort(compareForRingScreen);
+}
+
+export function isAnyAlarmRinging({ alarmInstances }: PlanInputs): boolean {
+  return [...alarmInstances.values()].some((instances) => instances.some(isRinging));
 }

@@ -1,0 +1,1 @@
+export { MeetingDetailScreen as default } from '../../features/meeting-detail/meeting-detail-screen';

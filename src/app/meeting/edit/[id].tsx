@@ -1,0 +1,1 @@
+export { EditMeetingScreen as default } from '../../../features/meeting-editor/edit-meeting-screen';

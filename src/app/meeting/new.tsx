@@ -1,0 +1,1 @@
+export { NewMeetingScreen as default } from '../../features/meeting-editor/new-meeting-screen';
