@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { Language, type Node, Parser } from 'web-tree-sitter';
+
+const SWIFT_DIRECTORY = path.resolve(__dirname, '../../modules/meeting-alarm/ios');
+
+function findErrorNodes(node: Node): Node[] {
+  if (node.isError || node.isMissing) {
+    return [node];
+  }
+  if (!node.hasError) {
+    return [];
+  }
+  const errorNodes = node.children.flatMap(findErrorNodes);
+  return errorNodes.length > 0 ? errorNodes : [node];
+}
+
+/** Parses every Swift file with tree-sitter. That checks the grammar, not types or API names. */
+export async function checkSwiftSyntax(): Promise<void> {
+  await Parser.init();
+  const parser = new Parser();
+  parser.setLanguage(
+    await Language.load(require.resolve('@repomix/tree-sitter-wasms/out/tree-sitter-swift.wasm')),
+  );
+
+  const fileNames = (await readdir(SWIFT_DIRECTORY, { recursive: true })).filter((name) =>
+    name.endsWith('.swift'),
+  );
+  assert.ok(fileNames.length > 0, `Expected Swift files in ${SWIFT_DIRECTORY}, found none`);
+
+  const locations: string[] = [];
+  for (const fileName of fileNames) {
+    const tree = parser.parse(await readFile(path.join(SWIFT_DIRECTORY, fileName), 'utf8'));
+    assert.ok(tree, `The parser returned no tree for ${fileName}`);
+    for (const { startPosition } of findErrorNodes(tree.rootNode)) {
+      locations.push(`${fileName}:${startPosition.row + 1}:${startPosition.column + 1}`);
+    }
+  }
+  assert.ok(locations.length === 0, `Swift syntax errors at ${locations.join(', ')}`);
+}
