@@ -1,0 +1,3 @@
+import type { ScreenState } from '../screen-state';
+
+export const EDITOR_STATES: ScreenState[] = [];
