@@ -81,11 +81,9 @@ class RenderedApp {
   /** Presses `target`, or the one element whose accessibility label, or else text, it is. */
   async press(target: string | RegExp | Parameters<typeof fireEvent.press>[0]) {
     const isName = typeof target === 'string' || target instanceof RegExp;
-    await this.run(() =>
-      fireEvent.press(
-        isName ? (screen.queryByLabelText(target) ?? screen.getByText(target)) : target,
-      ),
-    );
+    const element = isName ? (screen.queryByLabelText(target) ?? screen.getByText(target)) : target;
+    // `fireEvent` awaits an async handler, which may be waiting for a dialog or a held response.
+    await this.run(() => void fireEvent.press(element));
   }
 
   navigate(path: string) {

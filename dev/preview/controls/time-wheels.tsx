@@ -1,5 +1,12 @@
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/duration';
 import type { DateTimePickerProps } from '../../../src/ports/native-controls';
@@ -16,7 +23,7 @@ interface WheelProps {
 }
 
 function Wheel({ unit, labels, selectedIndex, colors, onSelect }: WheelProps): ReactNode {
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   useLayoutEffect(() => {
     // The modal attaches its content to the document after this effect.
     const frameId = requestAnimationFrame(() =>
