@@ -1,1 +1,44 @@
-export const ring = {} as const;
+export const ring = {
+  link: {
+    openFailed: 'Couldn’t open the link',
+    copy: 'Copy link',
+    copied: 'Link copied',
+    copyFailed: 'Couldn’t copy the link',
+  },
+  answerFailed: 'Couldn’t save your answer. Try again.',
+  status: {
+    upcoming: 'Starts in {{duration}}',
+    starting: 'Starting now',
+    started: 'Started {{duration}} ago',
+  },
+  dial: {
+    upcoming: 'Starts in',
+    started: 'Started',
+    minutes_one: 'minute',
+    minutes_other: 'minutes',
+    hours_one: 'hour',
+    hours_other: 'hours',
+    minutesAgo_one: 'minute ago',
+    minutesAgo_other: 'minutes ago',
+  },
+  meetingCount_one: '{{count}} meeting',
+  meetingCount_other: '{{count}} meetings',
+  snooze: {
+    for: 'Snooze {{duration}}',
+    until: 'Snooze until {{time}}',
+    remaining_one: '{{count}} left',
+    remaining_other: '{{count}} left',
+    partial: '{{snoozedCount}} of {{meetingCount}} meetings',
+    noneLeft: 'No snoozes left',
+    tooLate: 'Too late to snooze',
+  },
+  slide: 'Slide to dismiss',
+  sum: {
+    prompt: 'Solve to dismiss',
+    wrong: 'Not quite. Try this one.',
+    question: 'What is {{first}} plus {{second}}?',
+    answer: 'Your answer: {{answer}}',
+    delete: 'Delete last digit',
+    submit: 'Check answer',
+  },
+} as const;

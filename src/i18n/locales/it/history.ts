@@ -1,3 +1,27 @@
 import type { Section } from '../../section';
 
-export const history: Section<'it', 'history'> = {};
+export const history: Section<'it', 'history'> = {
+  title: 'Cronologia',
+  subtitle: 'Sveglie degli ultimi {{dayCount}} giorni',
+  empty: {
+    title: 'Ancora nessuna sveglia',
+    message: 'Dopo che una sveglia avrà suonato, qui vedrai quando e come hai risposto.',
+    action: 'Verifica che le sveglie suonino',
+  },
+  planned: 'Prevista {{atTime}}',
+  rang: 'Ha suonato {{atTime}}',
+  rangLate: 'Ha suonato {{atTime}}, con {{duration}} di ritardo',
+  didNotRing: 'Non ha suonato',
+  kind: {
+    snooze: 'Dopo un posticipo',
+    repeat: 'Ripetizione',
+    atStart: 'Di nuovo all’inizio',
+  },
+  outcome: {
+    dismissed: 'Fermata',
+    joined: 'Partecipato',
+    snoozed: 'Posticipata',
+    missed: 'Persa',
+    cancelled: 'Annullata',
+  },
+};
