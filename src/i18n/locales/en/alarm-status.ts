@@ -1,1 +1,28 @@
-export const alarmStatus = {} as const;
+export const alarmStatus = {
+  refused: 'Alarm couldn’t be set',
+  ringing: 'Ringing',
+  snoozedUntil: 'Snoozed until {{time}}',
+  ringsAfterPause: 'Rings {{atTime}}, after the pause',
+  ringsAgain: 'Rings again {{atTime}}',
+  outcome: {
+    dismissed: 'Dismissed',
+    joined: 'Joined',
+    missed: 'Missed',
+    cancelled: 'Alarm cancelled',
+  },
+  silent: {
+    declined: 'No alarm: you declined',
+    focusTime: 'No alarm: focus time',
+    fromGmail: 'No alarm: added from Gmail',
+    tentative: 'No alarm: you said maybe',
+    unanswered: 'No alarm: not answered',
+    unansweredAtNight: 'No alarm: unanswered, at night',
+    noJoinUrl: 'No alarm: no video link',
+    keyword: 'No alarm: title has “{{keyword}}”',
+    allDay: 'No alarm: all-day event',
+    switchedOff: 'No alarm: switched off',
+    allAlarmsOff: 'All alarms are off',
+    paused: 'No alarm: paused',
+    started: 'Already started',
+  },
+} as const;

@@ -7,6 +7,7 @@ import { home } from './home';
 import { meeting } from './meeting';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
+import { pause } from './pause';
 import { readiness } from './readiness';
 import { ring } from './ring';
 import { settings } from './settings';
@@ -25,5 +26,6 @@ export const pt = {
   filters,
   onboarding,
   alarmStatus,
+  pause,
   app,
 };

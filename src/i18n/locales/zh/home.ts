@@ -1,3 +1,73 @@
 import type { Section } from '../../section';
 
-export const home: Section<'zh', 'home'> = {};
+export const home: Section<'zh', 'home'> = {
+  title: '会议',
+  settings: '设置',
+  addMeeting: '添加会议',
+  connectCalendar: '连接日历',
+  allAlarms: '所有闹钟',
+  sync: {
+    notConnected: '未连接日历',
+    syncing: '正在同步…',
+    never: '尚未同步',
+    synced: '{{ago}}同步',
+    failed: '同步失败 · {{ago}}更新',
+    offline: '已离线，显示 {{when}} 同步的内容',
+    offlineNeverSynced: '已离线。恢复联网后将同步日历。',
+  },
+  card: {
+    nextAlarmIn: '距下一个闹钟',
+    snoozedFor: '已推迟，距再次响铃',
+    rings: '{{when}} 响铃',
+    starts: '{{when}} 开始',
+    units: {
+      days: '天',
+      hours: '时',
+      minutes: '分',
+      seconds: '秒',
+    },
+    noAlarm: '暂无即将响铃的闹钟',
+    noAlarmMessage: '下方的会议都不会响铃。',
+    allOff: '所有闹钟已关闭',
+    allOffMessage: '重新开启前不会响铃。',
+    turnOn: '开启闹钟',
+  },
+  search: {
+    label: '搜索会议',
+    clear: '清除搜索',
+    close: '关闭搜索',
+  },
+  filter: {
+    label: '按闹钟筛选',
+    all: '全部',
+    alarmOn: '闹钟开启',
+    alarmOff: '闹钟关闭',
+  },
+  row: {
+    allDay: '全天',
+    tooSoon: '时间太近',
+    now: '进行中',
+    alarmSwitch: '{{title}}的闹钟',
+    source: {
+      google: '来自 Google 日历',
+      manual: '手动添加',
+    },
+  },
+  empty: {
+    loading: '正在加载会议',
+    title: '没有即将开始的会议',
+    signedOutMessage: '连接日历，会议就会像闹钟一样响铃。也可以手动添加。',
+    connectedMessage: '享受片刻清闲吧。日历中的新会议会自动设置闹钟。',
+    syncNow: '立即同步',
+    syncFailed: '无法加载会议',
+    offline: '正在等待网络连接',
+    offlineMessage: '手动添加的会议无需联网也会响铃。',
+  },
+  noResult: {
+    title: '未找到会议',
+    query: '没有与“{{query}}”匹配的会议。',
+    alarmOn: '没有开启闹钟的会议。',
+    alarmOff: '所有会议都已开启闹钟。',
+    showAll: '显示所有会议',
+  },
+};
