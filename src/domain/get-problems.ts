@@ -1,6 +1,7 @@
 import type { Calendar } from './calendar';
 import type { DeviceConditionId, DeviceStatus, PermissionId } from './device-status';
 import { DAY_MS } from './duration';
+import type { Settings } from './settings';
 import { summarizeSync } from './sync/sync-policy';
 
 const STALE_SYNC_AGE_MS = DAY_MS;
@@ -9,12 +10,16 @@ const SHORT_HORIZON_MS = DAY_MS;
 export type ProblemId =
   | PermissionId
   | DeviceConditionId
+  | 'allAlarmsOff'
+  | 'paused'
+  /** Notifications are not allowed, but AlarmKit rings without them. */
+  | 'notices'
   /** The OS refused an alarm, or the plan could not be handed over. */
   | 'scheduling'
   /** This iOS version has no AlarmKit, so silent mode mutes alarms. */
   | 'notificationFallback'
   | 'reconnect'
-  /** The last successful sync is more than a day old. */
+  /** The last successful sync is more than a day old, or the first one failed. */
   | 'staleSync'
   /** The plan is full less than a day ahead. */
   | 'shortHorizon';
@@ -27,6 +32,7 @@ export interface Problem {
 
 export interface ProblemInputs {
   deviceStatus: DeviceStatus;
+  settings: Pick<Settings, 'allAlarmsEnabled' | 'pausedUntilMs'>;
   calendars: readonly Calendar[];
   hasSchedulingError: boolean;
   firstUnplannedAtMs: number | null;
@@ -35,14 +41,17 @@ export interface ProblemInputs {
 
 /** Returns everything that can stop an alarm now, the most serious first. */
 export function getProblems(inputs: ProblemInputs): Problem[] {
-  const { deviceStatus, firstUnplannedAtMs, nowMs } = inputs;
+  const { deviceStatus, settings, firstUnplannedAtMs, nowMs } = inputs;
   const { permissions, conditions, usesNotificationFallback } = deviceStatus;
   const { error, lastSyncAtMs } = summarizeSync(inputs.calendars);
   const isMissing = (id: PermissionId): boolean => (permissions[id] ?? 'granted') !== 'granted';
-  // AlarmKit rings without the notification permission; only the notices are lost.
   const hasAlarmKit = permissions.alarmKit === 'granted';
+  const isSyncStale =
+    lastSyncAtMs === null ? error !== null : nowMs - lastSyncAtMs > STALE_SYNC_AGE_MS;
+  const isPaused = settings.pausedUntilMs !== null && settings.pausedUntilMs > nowMs;
 
   const checks: [ProblemId, Problem['severity'], boolean][] = [
+    ['allAlarmsOff', 'danger', !settings.allAlarmsEnabled],
     ['notifications', 'danger', isMissing('notifications') && !hasAlarmKit],
     ['scheduling', 'danger', inputs.hasSchedulingError],
     ['battery', 'danger', conditions.battery === 'blocking'],
@@ -53,14 +62,25 @@ export function getProblems(inputs: ProblemInputs): Problem[] {
     ['fullScreen', 'danger', isMissing('fullScreen')],
     ['reconnect', 'danger', error === 'reconnect'],
     ['notificationFallback', 'danger', usesNotificationFallback && !isMissing('alarmKit')],
-    ['staleSync', 'warning', lastSyncAtMs !== null && nowMs - lastSyncAtMs > STALE_SYNC_AGE_MS],
+    ['paused', 'warning', isPaused && settings.allAlarmsEnabled],
+    ['staleSync', 'warning', isSyncStale && error !== 'reconnect'],
     [
       'shortHorizon',
       'warning',
       firstUnplannedAtMs !== null && firstUnplannedAtMs - nowMs < SHORT_HORIZON_MS,
     ],
-    ['notifications', 'warning', isMissing('notifications') && hasAlarmKit],
+    ['notices', 'warning', isMissing('notifications') && hasAlarmKit],
     ['doNotDisturb', 'warning', isMissing('doNotDisturb')],
   ];
   return checks.filter(([, , isPresent]) => isPresent).map(([id, severity]) => ({ id, severity }));
+}
+
+/** Home has its own controls for the first two, and the others rarely stop an alarm. */
+const SETTINGS_ONLY_IDS: ProblemId[] = ['allAlarmsOff', 'paused', 'notices', 'doNotDisturb'];
+
+/** Returns the one problem that Home shows. While offline, Home already gives the sync's age. */
+export function getHomeProblem(inputs: ProblemInputs & { isOnline: boolean }): Problem | undefined {
+  return getProblems(inputs).find(
+    ({ id }) => !SETTINGS_ONLY_IDS.includes(id) && (id !== 'staleSync' || inputs.isOnline),
+  );
 }

@@ -1,3 +1,4 @@
+import { account } from './account';
 import { alarmStatus } from './alarm-status';
 import { app } from './app';
 import { editor } from './editor';
@@ -25,6 +26,7 @@ export const pt = {
   history,
   filters,
   onboarding,
+  account,
   alarmStatus,
   pause,
   app,

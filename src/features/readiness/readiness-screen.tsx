@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../ui/screen';
+
+export function ReadinessScreen(): ReactElement {
+  return <Screen title="ReadinessScreen" />;
+}
