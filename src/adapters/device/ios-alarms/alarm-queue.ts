@@ -124,7 +124,7 @@ export function advanceQueue(
     missedEntries.push(alarm.entry);
     newEvents.push(
       alarm.ringStartMs === null
-        ? createEvent(alarm.entry.alarmId, 'expired', nowMs)
+        ? createEvent(alarm.entry.alarmId, 'expired', alarm.entry.expiresAtMs)
         : createEvent(
             alarm.entry.alarmId,
             'timedOut',
