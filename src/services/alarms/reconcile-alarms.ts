@@ -40,17 +40,12 @@ function commitPlan(
   }
   const plan = planAlarms({ ...state, alarmInstances });
   replaceAlarmInstances(database, stored, plan.instances);
-  store.setState({
-    nowMs,
-    timeZone,
-    alarmInstances: indexByMeetingId(plan.instances),
-    firstUnplannedAtMs: plan.firstUnplannedAtMs,
-  });
+  store.setState({ nowMs, timeZone });
   return { ...plan, overdueAlarms: reported.filter((instance) => isOverdue(instance, nowMs)) };
 }
 
-/** Hands the plan to the OS and stores which alarms it refused. */
-async function schedulePlan(context: ServiceContext, plan: AlarmPlan): Promise<void> {
+/** Hands the plan to the OS. Returns the instances with the refused ones flagged and stored. */
+async function schedulePlan(context: ServiceContext, plan: AlarmPlan): Promise<AlarmInstance[]> {
   const { alarmScheduler, database, store } = context;
   const entries = createPlanEntries(plan.alarms, store.getState().settings, (alarm) =>
     getAlarmTexts(context, alarm),
@@ -60,17 +55,26 @@ async function schedulePlan(context: ServiceContext, plan: AlarmPlan): Promise<v
     ...instance,
     hasSchedulingError: refusedIds.has(instance.id),
   }));
-  if (replaceAlarmInstances(database, plan.instances, instances)) {
-    store.setState({ alarmInstances: indexByMeetingId(instances) });
-  }
-  store.setState({ hasSchedulingError: refusedIds.size > 0 });
+  replaceAlarmInstances(database, plan.instances, instances);
+  return instances;
 }
 
 async function runReconcile(context: ServiceContext, action?: AlarmAction): Promise<void> {
   const { alarmScheduler } = context;
   const events = await alarmScheduler.getPendingEvents();
   const plan = commitPlan(context, events, action);
-  await schedulePlan(context, plan);
+  let { instances } = plan;
+  try {
+    instances = await schedulePlan(context, plan);
+  } finally {
+    // The ring screen closes on this update. Until the OS has stopped the alarm, the app still shows
+    // over the lock screen, so an earlier update would expose the meeting list.
+    context.store.setState({
+      alarmInstances: indexByMeetingId(instances),
+      firstUnplannedAtMs: plan.firstUnplannedAtMs,
+      hasSchedulingError: instances.some((instance) => instance.hasSchedulingError),
+    });
+  }
   if (events.length > 0) {
     await alarmScheduler.acknowledgeEvents(events.map(({ eventId }) => eventId));
   }
