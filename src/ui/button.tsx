@@ -14,6 +14,7 @@ const VARIANTS = {
   tonal: { foreground: 'accent', background: 'accentContainer' },
   destructive: { foreground: 'danger', background: 'dangerContainer' },
   onCard: { foreground: 'nextAlarmCard', background: 'onCard' },
+  inverse: { foreground: 'onInverse', background: 'inverseSurface' },
   plain: { foreground: 'accent', background: null },
   plainDestructive: { foreground: 'danger', background: null },
 } satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;

@@ -18,7 +18,7 @@ export const history: Section<'it', 'history'> = {
     atStart: 'Di nuovo all’inizio',
   },
   outcome: {
-    dismissed: 'Fermata',
+    dismissed: 'Interrotta',
     joined: 'Partecipato',
     snoozed: 'Posticipata',
     missed: 'Persa',

@@ -34,9 +34,9 @@ export const ring: Section<'it', 'ring'> = {
     noneLeft: 'Posticipi esauriti',
     tooLate: 'Troppo tardi per posticipare',
   },
-  slide: 'Scorri per fermare',
+  slide: 'Scorri per interrompere',
   sum: {
-    prompt: 'Risolvi per fermare',
+    prompt: 'Risolvi per interrompere',
     wrong: 'Non proprio. Prova questa.',
     question: 'Quanto fa {{first}} più {{second}}?',
     answer: 'La tua risposta: {{answer}}',

@@ -18,7 +18,7 @@ export const history: Section<'pt', 'history'> = {
     atStart: 'De novo no início',
   },
   outcome: {
-    dismissed: 'Parado',
+    dismissed: 'Desligado',
     joined: 'Você entrou',
     snoozed: 'Adiado',
     missed: 'Perdido',

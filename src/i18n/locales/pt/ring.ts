@@ -34,9 +34,9 @@ export const ring: Section<'pt', 'ring'> = {
     noneLeft: 'Não é possível adiar mais',
     tooLate: 'Tarde demais para adiar',
   },
-  slide: 'Deslize para parar',
+  slide: 'Deslize para desligar',
   sum: {
-    prompt: 'Resolva para parar',
+    prompt: 'Resolva para desligar',
     wrong: 'Quase. Tente esta.',
     question: 'Quanto é {{first}} mais {{second}}?',
     answer: 'Sua resposta: {{answer}}',

@@ -1,0 +1,121 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  getDelayMin,
+  type AlarmOutcome,
+  type HistoryEntry,
+} from '../../domain/alarms/get-history-days';
+import { useFormatters } from '../../i18n/i18n-provider';
+import { Badge } from '../../ui/badge';
+import { Divider } from '../../ui/group';
+import { Icon } from '../../ui/icon';
+import type { StatusTone } from '../../ui/status-tone';
+import { Text } from '../../ui/text';
+import { createThemedStyles } from '../../ui/theme/create-themed-styles';
+import { useIsLargeText } from '../../ui/theme/font-scale';
+import { RADII, SPACING } from '../../ui/theme/metrics';
+
+const OUTCOME_TONES: Record<AlarmOutcome, StatusTone> = {
+  joined: 'success',
+  snoozed: 'accent',
+  dismissed: 'neutral',
+  cancelled: 'neutral',
+  missed: 'danger',
+};
+
+interface RingReport {
+  text: string;
+  icon: LucideIcon;
+  tone: 'textMuted' | 'warning' | 'danger';
+}
+
+interface HistoryRowProps {
+  entry: HistoryEntry;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function useRingReport(entry: HistoryEntry): RingReport {
+  const { t } = useTranslation();
+  const { formatAtTime, formatDuration } = useFormatters();
+  if (entry.firedAtMs === null) {
+    const tone = entry.state === 'missed' ? 'danger' : 'textMuted';
+    return { text: t('history.didNotRing'), icon: BellOff, tone };
+  }
+  const atTime = formatAtTime(entry.firedAtMs);
+  const delayMin = getDelayMin(entry);
+  if (delayMin === 0) {
+    return { text: t('history.rang', { atTime }), icon: BellRing, tone: 'textMuted' };
+  }
+  const text = t('history.rangLate', { atTime, duration: formatDuration(delayMin) });
+  return { text, icon: ClockAlert, tone: 'warning' };
+}
+
+export function HistoryRow({ entry, isFirst, isLast }: HistoryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAtTime, formatTime, uses24HourClock } = useFormatters();
+  const styles = useStyles();
+  const isStacked = useIsLargeText();
+  const { kind, state, fireAtMs } = entry;
+  const report = useRingReport(entry);
+  const title =
+    kind === 'test' ? t('notifications.test.title') : entry.title || t('shared.untitledMeeting');
+  const kindText = kind === 'primary' || kind === 'test' ? null : t(`history.kind.${kind}`);
+  const outcome = t(`history.outcome.${state}`);
+  const planned = t('history.planned', { atTime: formatAtTime(fireAtMs) });
+  return (
+    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+      {!isFirst && <Divider />}
+      <View
+        accessible
+        aria-label={[title, kindText, planned, report.text, outcome].filter(Boolean).join('. ')}
+        style={[styles.content, !isStacked && styles.columns]}
+      >
+        <Text weight="semibold" isTabular style={{ minWidth: uses24HourClock ? 48 : 76 }}>
+          {formatTime(fireAtMs)}
+        </Text>
+        <View style={[styles.texts, !isStacked && styles.fill]}>
+          <View style={isStacked ? styles.stackedTitle : styles.titleLine}>
+            <Text weight="semibold" numberOfLines={2} style={!isStacked && styles.fill}>
+              {title}
+            </Text>
+            <Badge label={outcome} tone={OUTCOME_TONES[state]} />
+          </View>
+          <View style={styles.report}>
+            <View style={styles.reportIcon}>
+              <Icon icon={report.icon} size={13} tone={report.tone} />
+            </View>
+            <Text
+              variant="caption"
+              tone={report.tone}
+              weight={report.tone === 'textMuted' ? 'regular' : 'semibold'}
+              style={styles.fill}
+            >
+              {kindText === null ? report.text : `${report.text} · ${kindText}`}
+            </Text>
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { backgroundColor: colors.surface },
+  firstCell: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
+  lastCell: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
+  content: { columnGap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  columns: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  texts: { gap: SPACING.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  stackedTitle: { alignItems: 'flex-start', gap: SPACING.xs },
+  report: { flexDirection: 'row', gap: 6 },
+  reportIcon: { justifyContent: 'center' },
+}));

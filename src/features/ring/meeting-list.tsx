@@ -1,0 +1,106 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { RingingMeeting } from '../../domain/alarms/get-ringing-meetings';
+import type { Meeting } from '../../domain/meeting';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { RADII, SPACING } from '../../ui/theme/metrics';
+import { useTheme } from '../../ui/theme/theme-provider';
+import { useJoinLabel } from '../join/use-join-label';
+import { LocationLine } from './location-line';
+import { useRingTexts } from './use-ring-texts';
+
+interface CardOptions {
+  nowMs: number;
+  /** Makes each card one short row, with its Join beside the texts. */
+  isDense: boolean;
+  onJoin: (meeting: Meeting) => void;
+}
+
+function MeetingCard(props: CardOptions & { ringingMeeting: RingingMeeting }): ReactElement {
+  const { ringingMeeting, nowMs, isDense, onJoin } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const getJoinLabel = useJoinLabel();
+  const { title, status, statusTone, schedule, location } = useRingTexts(ringingMeeting, nowMs);
+  const { meeting } = ringingMeeting;
+  return (
+    <View style={[styles.card, isDense && styles.denseCard, { backgroundColor: colors.surface }]}>
+      <View accessible style={isDense ? styles.denseTexts : styles.texts}>
+        {status !== null && (
+          <Text variant={isDense ? 'caption' : 'label'} weight="semibold" tone={statusTone}>
+            {status}
+          </Text>
+        )}
+        <Text variant={isDense ? 'button' : 'figure'} numberOfLines={isDense ? 1 : 2}>
+          {title}
+        </Text>
+        <Text variant={isDense ? 'caption' : 'body'} tone="textMuted" isTabular>
+          {schedule}
+        </Text>
+        {!meeting?.joinUrl && location ? <LocationLine location={location} /> : null}
+      </View>
+      {meeting?.joinUrl ? (
+        <Button
+          size={isDense ? 'small' : 'large'}
+          icon={Video}
+          label={isDense ? t('shared.join') : getJoinLabel(meeting.joinUrl)}
+          accessibilityLabel={`${getJoinLabel(meeting.joinUrl)}, ${title}`}
+          onPress={() => onJoin(meeting)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+/** The subject of the screen while several alarms ring. */
+export function MeetingList({
+  ringingMeetings,
+  ...cardOptions
+}: CardOptions & { ringingMeetings: readonly RingingMeeting[] }): ReactElement {
+  const { t } = useTranslation();
+  const { isDense } = cardOptions;
+  return (
+    <View style={isDense ? styles.denseList : styles.list}>
+      <View style={styles.heading}>
+        <Icon icon={BellRing} size={isDense ? 20 : 28} tone="accent" />
+        <Text role="heading" variant={isDense ? 'heading' : 'title'}>
+          {t('ring.meetingCount', { count: ringingMeetings.length })}
+        </Text>
+      </View>
+      {ringingMeetings.map((ringingMeeting) => (
+        <MeetingCard
+          key={ringingMeeting.meetingId}
+          ringingMeeting={ringingMeeting}
+          {...cardOptions}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md, paddingTop: SPACING.sm },
+  denseList: { gap: SPACING.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card },
+  denseCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.group,
+  },
+  texts: { gap: 2 },
+  denseTexts: { flex: 1 },
+});
