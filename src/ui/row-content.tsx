@@ -17,6 +17,8 @@ export interface RowContentProps {
   title: string;
   titleTone?: ColorName;
   titleWeight?: FontWeight;
+  /** Shortens the title in its middle, for text that cannot wrap, such as an address. */
+  isTitleSingleLine?: boolean;
   explanation?: string;
   explanationTone?: ColorName;
   value?: string;
@@ -31,6 +33,7 @@ export function RowContent({
   title,
   titleTone,
   titleWeight,
+  isTitleSingleLine = false,
   explanation,
   explanationTone = 'textMuted',
   value,
@@ -48,7 +51,12 @@ export function RowContent({
       {icon && !isLargeText && <IconTile icon={icon} tone={iconTone} />}
       <View style={styles.texts}>
         <View style={[styles.titles, { flexBasis }]}>
-          <Text tone={titleTone} weight={titleWeight}>
+          <Text
+            tone={titleTone}
+            weight={titleWeight}
+            numberOfLines={isTitleSingleLine ? 1 : undefined}
+            ellipsizeMode="middle"
+          >
             {title}
           </Text>
           {explanation !== undefined && (
