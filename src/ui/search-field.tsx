@@ -15,6 +15,7 @@ interface SearchFieldProps {
   clearLabel: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 }
 
 export function SearchField({
@@ -22,6 +23,7 @@ export function SearchField({
   clearLabel,
   value,
   onChangeText,
+  onFocus,
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -34,7 +36,10 @@ export function SearchField({
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}

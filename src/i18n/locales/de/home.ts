@@ -35,7 +35,6 @@ export const home: Section<'de', 'home'> = {
   search: {
     label: 'Termine suchen',
     clear: 'Suche löschen',
-    close: 'Suche schließen',
   },
   filter: {
     label: 'Nach Alarm filtern',

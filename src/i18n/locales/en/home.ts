@@ -33,7 +33,6 @@ export const home = {
   search: {
     label: 'Search meetings',
     clear: 'Clear search',
-    close: 'Close search',
   },
   filter: {
     label: 'Filter by alarm',

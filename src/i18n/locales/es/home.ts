@@ -35,7 +35,6 @@ export const home: Section<'es', 'home'> = {
   search: {
     label: 'Buscar reuniones',
     clear: 'Borrar búsqueda',
-    close: 'Cerrar búsqueda',
   },
   filter: {
     label: 'Filtrar por alarma',

@@ -35,7 +35,6 @@ export const home: Section<'fr', 'home'> = {
   search: {
     label: 'Rechercher une réunion',
     clear: 'Effacer la recherche',
-    close: 'Fermer la recherche',
   },
   filter: {
     label: 'Filtrer par alarme',

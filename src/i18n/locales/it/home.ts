@@ -35,7 +35,6 @@ export const home: Section<'it', 'home'> = {
   search: {
     label: 'Cerca riunioni',
     clear: 'Cancella la ricerca',
-    close: 'Chiudi la ricerca',
   },
   filter: {
     label: 'Filtra per sveglia',

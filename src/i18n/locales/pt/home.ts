@@ -35,7 +35,6 @@ export const home: Section<'pt', 'home'> = {
   search: {
     label: 'Buscar reuniões',
     clear: 'Limpar busca',
-    close: 'Fechar busca',
   },
   filter: {
     label: 'Filtrar por alarme',

@@ -35,7 +35,6 @@ export const home: Section<'zh', 'home'> = {
   search: {
     label: '搜索会议',
     clear: '清除搜索',
-    close: '关闭搜索',
   },
   filter: {
     label: '按闹钟筛选',

@@ -1,0 +1,33 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getHomeProblem } from '../../domain/get-problems';
+import { getLocalDay } from '../../domain/local-time';
+import { summarizeSync } from '../../domain/sync/sync-policy';
+import { useFormatters } from '../../i18n/i18n-provider';
+import { Banner } from '../../ui/banner';
+import { useAppState } from '../app-state/use-app-state';
+import { ProblemBanner } from '../readiness/problem-banner';
+
+/** Shows at most one banner: an alarm that may not ring, else being offline, else a warning. */
+export function HomeBanner(): ReactElement {
+  const isOfflineShown = useAppState(
+    (state) =>
+      !state.isOnline && state.account !== null && getHomeProblem(state)?.severity !== 'danger',
+  );
+  return isOfflineShown ? <OfflineBanner /> : <ProblemBanner />;
+}
+
+function OfflineBanner(): ReactElement {
+  const { t } = useTranslation();
+  const { formatAtTime, formatDayAndTime } = useFormatters();
+  const message = useAppState(({ calendars, nowMs, timeZone }) => {
+    const { lastSyncAtMs } = summarizeSync(calendars);
+    if (lastSyncAtMs === null) return t('home.sync.offlineNeverSynced');
+    const isToday = getLocalDay(lastSyncAtMs, timeZone) === getLocalDay(nowMs, timeZone);
+    const when = isToday ? formatAtTime(lastSyncAtMs) : formatDayAndTime(lastSyncAtMs, nowMs);
+    return t('home.sync.offline', { when });
+  });
+  return <Banner tone="neutral" icon={CloudOff} message={message} />;
+}

@@ -1,0 +1,77 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { AgendaEntry } from '../../domain/agenda/build-agenda';
+import { setAlarmOverrides } from '../../services/meetings/set-alarm-overrides';
+import { Divider } from '../../ui/group';
+import { Switch } from '../../ui/switch';
+import { createThemedStyles } from '../../ui/theme/create-themed-styles';
+import { RADII, SPACING } from '../../ui/theme/metrics';
+import { useRunWrite } from '../app-state/use-run-write';
+import { useServices } from '../app-state/use-services';
+import { useAgenda } from './agenda-context';
+import { JoinButton } from './join-button';
+import { MeetingSummary } from './meeting-summary';
+import { useIsNarrow } from './use-is-narrow';
+import { useMeetingTexts } from './use-meeting-texts';
+
+interface MeetingRowProps {
+  meetingId: string;
+  /** The first and last rows of a day round the corners of its group. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** It subscribes to its own entry, so a change to one meeting renders neither the list nor its other rows. */
+export const MeetingRow = memo(function MeetingRow({
+  meetingId,
+  isFirst,
+  isLast,
+}: MeetingRowProps): ReactElement {
+  const styles = useStyles();
+  const entry = useAgenda((agenda) => agenda.entriesByMeetingId.get(meetingId));
+  return (
+    <View
+      testID="meeting-row"
+      style={[styles.cell, isFirst && styles.first, isLast && styles.last]}
+    >
+      {!isFirst && <Divider />}
+      {entry && <MeetingRowContent entry={entry} />}
+    </View>
+  );
+});
+
+function MeetingRowContent({ entry }: { entry: AgendaEntry }): ReactElement {
+  const { meeting, status, isInProgress } = entry;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const services = useServices();
+  const runWrite = useRunWrite();
+  const isNarrow = useIsNarrow();
+  const texts = useMeetingTexts(entry);
+  return (
+    <View style={styles.row}>
+      <MeetingSummary entry={entry} texts={texts} />
+      {isInProgress && <JoinButton meeting={meeting} variant="primary" isCompact={isNarrow} />}
+      {!isInProgress && !meeting.allDay && (
+        <Switch
+          // A recycled row must not animate from the previous meeting's value.
+          key={meeting.id}
+          value={status.isSwitchOn}
+          accessibilityLabel={t('home.row.alarmSwitch', { title: texts.title })}
+          onChange={(alarmEnabled) =>
+            void runWrite(setAlarmOverrides(services, meeting.id, { alarmEnabled }))
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
+  last: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingRight: SPACING.lg },
+}));
