@@ -1,3 +1,4 @@
+import { getActivePauseEndMs } from './alarms/pause';
 import type { Calendar } from './calendar';
 import type { DeviceConditionId, DeviceStatus, PermissionId } from './device-status';
 import { DAY_MS } from './duration';
@@ -32,7 +33,7 @@ export interface Problem {
 
 export interface ProblemInputs {
   deviceStatus: DeviceStatus;
-  settings: Pick<Settings, 'allAlarmsEnabled' | 'pausedUntilMs'>;
+  settings: Settings;
   calendars: readonly Calendar[];
   hasSchedulingError: boolean;
   firstUnplannedAtMs: number | null;
@@ -48,7 +49,7 @@ export function getProblems(inputs: ProblemInputs): Problem[] {
   const hasAlarmKit = permissions.alarmKit === 'granted';
   const isSyncStale =
     lastSyncAtMs === null ? error !== null : nowMs - lastSyncAtMs > STALE_SYNC_AGE_MS;
-  const isPaused = settings.pausedUntilMs !== null && settings.pausedUntilMs > nowMs;
+  const isPaused = getActivePauseEndMs(inputs) !== null;
 
   const checks: [ProblemId, Problem['severity'], boolean][] = [
     ['allAlarmsOff', 'danger', !settings.allAlarmsEnabled],

@@ -13,6 +13,7 @@ import type { StatusTone } from '../../ui/status-tone';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/theme/font-scale';
 import { SPACING } from '../../ui/theme/metrics';
+import type { FontWeight } from '../../ui/theme/typography';
 
 const STATUS_ICONS = { success: Check, warning: TriangleAlert, danger: X, textMuted: null };
 
@@ -31,6 +32,8 @@ interface CheckRowProps {
   icon: LucideIcon;
   iconTone?: StatusTone;
   title: string;
+  /** Defaults to semibold for a row with more than one line. */
+  titleWeight?: FontWeight;
   explanation?: string;
   status?: CheckStatus;
   action?: CheckAction;
@@ -54,6 +57,7 @@ export function CheckRow(props: CheckRowProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const isSingleLine = explanation === undefined && action === undefined;
+  const titleWeight = props.titleWeight ?? (isSingleLine ? 'regular' : 'semibold');
   return (
     <View style={[styles.row, isSingleLine && styles.singleLineRow]}>
       {!isLargeText && <IconTile icon={icon} tone={iconTone} />}
@@ -63,7 +67,7 @@ export function CheckRow(props: CheckRowProps): ReactElement {
           aria-label={[title, status?.label, explanation].filter(Boolean).join(', ')}
         >
           <View style={styles.titleLine}>
-            <Text weight={isSingleLine ? 'regular' : 'semibold'} style={styles.shrinkable}>
+            <Text weight={titleWeight} style={styles.shrinkable}>
               {title}
             </Text>
             {status && <StatusLabel {...status} />}

@@ -1,7 +1,60 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../ui/button';
+import { Group } from '../../ui/group';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { useBackNavigation } from '../app-shell/use-back-navigation';
+import { ConditionGroup } from './condition-group';
+import { PermissionGroup } from './permission-group';
+import { ProblemRow } from './problem-row';
+import { ScheduleGroup } from './schedule-group';
+import { TestAlarmCountdown } from './test-alarm-countdown';
+import { useReadiness } from './use-readiness';
+import { useTestAlarm } from './use-test-alarm';
 
+function TestAlarmControl(): ReactElement {
+  const { t } = useTranslation();
+  const { fireAtMs, startTest, cancelTest } = useTestAlarm();
+  return fireAtMs === null ? (
+    <Button label={t('readiness.test.start')} icon={BellRing} onPress={startTest} />
+  ) : (
+    <TestAlarmCountdown fireAtMs={fireAtMs} onCancel={cancelTest} />
+  );
+}
+
+/** The problems come first, each with its fix. Every check follows, passing or not. */
 export function ReadinessScreen(): ReactElement {
-  return <Screen title="ReadinessScreen" />;
+  const { t } = useTranslation();
+  const { problems, tone, icon } = useReadiness();
+  return (
+    <Screen
+      title={t('readiness.title')}
+      navigation={useBackNavigation()}
+      footer={<TestAlarmControl />}
+    >
+      <Group>
+        <ListRow
+          leading={<Icon icon={icon} size={34} tone={tone} />}
+          title={t(`readiness.summary.${tone === 'success' ? 'ready' : tone}`)}
+          titleTone={tone}
+          titleWeight="semibold"
+          explanation={
+            tone === 'success'
+              ? t('readiness.summary.readyExplanation')
+              : t('readiness.summary.problemCount', { count: problems.length })
+          }
+        />
+        {problems.map((problem) => (
+          <ProblemRow key={problem.id} {...problem} />
+        ))}
+      </Group>
+      <PermissionGroup title={t('readiness.groups.permissions')} isCompact />
+      <ConditionGroup />
+      <ScheduleGroup problems={problems} />
+    </Screen>
+  );
 }

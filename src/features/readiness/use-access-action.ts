@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { DeviceConditionId, DeviceStatus, PermissionId } from '../../domain/device-status';
+import type { DeviceConditionId, PermissionId, PermissionState } from '../../domain/device-status';
 import { requestDeviceAccess } from '../../services/device-status';
 import { showToast } from '../../ui/toast';
 import { useAppState } from '../app-state/use-app-state';
@@ -13,7 +13,7 @@ type AccessTarget = PermissionId | DeviceConditionId;
 export function useAccessAction(): (target: AccessTarget) => CheckAction {
   const services = useServices();
   const { t } = useTranslation();
-  const states: DeviceStatus['permissions'] & DeviceStatus['conditions'] = useAppState(
+  const states: Partial<Record<AccessTarget, PermissionState>> = useAppState(
     (state) => state.deviceStatus.permissions,
   );
 

@@ -9,6 +9,7 @@ import { useConnectCalendar } from '../account/use-connect-calendar';
 import { useSyncNow } from '../account/use-sync-now';
 import { useRunWrite } from '../app-state/use-run-write';
 import { useServices } from '../app-state/use-services';
+import { usePause } from '../pause/use-pause';
 import type { CheckAction } from './check-row';
 import { useAccessAction } from './use-access-action';
 
@@ -20,6 +21,7 @@ export function useFixAction(problemId: ProblemId): CheckAction {
   const getAccessAction = useAccessAction();
   const { connect, isConnecting } = useConnectCalendar();
   const { syncNow, isSyncing } = useSyncNow();
+  const { endPause } = usePause();
 
   async function retryScheduling(): Promise<void> {
     await reconcileAlarms(services);
@@ -68,9 +70,6 @@ export function useFixAction(problemId: ProblemId): CheckAction {
         onPress: () => void runWrite(updateSettings(services, { allAlarmsEnabled: true })),
       };
     case 'paused':
-      return {
-        label: t('readiness.actions.resume'),
-        onPress: () => void runWrite(updateSettings(services, { pausedUntilMs: null })),
-      };
+      return { label: t('readiness.actions.resume'), onPress: endPause };
   }
 }

@@ -140,7 +140,6 @@ export const readiness: Section<'de', 'readiness'> = {
     },
     paused: {
       title: 'Alarme sind pausiert',
-      explanation: 'Sie klingeln {{when}} wieder.',
     },
   },
   actions: {

@@ -136,7 +136,6 @@ export const readiness = {
     },
     paused: {
       title: 'Alarms are paused',
-      explanation: 'They resume {{when}}.',
     },
   },
   actions: {

@@ -138,7 +138,6 @@ export const readiness: Section<'es', 'readiness'> = {
     },
     paused: {
       title: 'Alarmas en pausa',
-      explanation: 'Se reanudan {{when}}.',
     },
   },
   actions: {

@@ -1,3 +1,40 @@
 import type { Section } from '../../section';
 
-export const onboarding: Section<'fr', 'onboarding'> = {};
+export const onboarding: Section<'fr', 'onboarding'> = {
+  progress: 'Étape {{step}} sur {{total}}',
+  continue: 'Continuer',
+  sample: {
+    title: 'Réunion d’équipe',
+    startsIn: 'Commence dans {{duration}}',
+  },
+  signIn: {
+    title: 'Ne ratez plus une réunion',
+    message: 'Vos réunions sonnent comme un réveil, en plein écran et à un geste de l’appel.',
+    readOnly: {
+      title: 'Accès en lecture seule',
+      explanation: 'L’app ne peut pas modifier votre agenda.',
+    },
+    onDevice: {
+      title: 'Reste sur votre téléphone',
+      explanation: 'Rien n’est collecté ni partagé.',
+    },
+    start: 'Se connecter avec Google',
+    pending: 'Connexion…',
+    skip: 'Continuer sans connexion',
+    connected: 'Compte connecté : {{email}}',
+  },
+  permissions: {
+    title: 'Laissez sonner',
+    message: 'Pour que les alarmes vous parviennent même si le téléphone est verrouillé.',
+  },
+  offset: {
+    title: 'Quand sonner ?',
+    message: 'Choisissez quand les alarmes sonnent. C’est modifiable pour chaque réunion.',
+    example: 'Une réunion à {{time}} sonne à',
+    dayBefore: 'La veille',
+    ringsAgain: 'Puis de nouveau à {{time}}',
+    ringAgain: 'Sonner à nouveau au début',
+    ringAgainExplanation: 'Si vous arrêtez l’alarme sans rejoindre l’appel',
+    finish: 'Commencer',
+  },
+};

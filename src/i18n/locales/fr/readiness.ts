@@ -140,7 +140,6 @@ export const readiness: Section<'fr', 'readiness'> = {
     },
     paused: {
       title: 'Alarmes en pause',
-      explanation: 'Elles reprennent {{when}}.',
     },
   },
   actions: {

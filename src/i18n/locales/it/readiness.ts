@@ -138,7 +138,6 @@ export const readiness: Section<'it', 'readiness'> = {
     },
     paused: {
       title: 'Sveglie in pausa',
-      explanation: 'Riprendono {{when}}.',
     },
   },
   actions: {

@@ -1,3 +1,40 @@
 import type { Section } from '../../section';
 
-export const onboarding: Section<'pt', 'onboarding'> = {};
+export const onboarding: Section<'pt', 'onboarding'> = {
+  progress: 'Etapa {{step}} de {{total}}',
+  continue: 'Continuar',
+  sample: {
+    title: 'Reunião de equipe',
+    startsIn: 'Começa em {{duration}}',
+  },
+  signIn: {
+    title: 'Nunca perca uma reunião',
+    message: 'Suas reuniões tocam como um despertador, em tela cheia e a um toque da chamada.',
+    readOnly: {
+      title: 'Acesso somente leitura',
+      explanation: 'O app não pode alterar sua agenda.',
+    },
+    onDevice: {
+      title: 'Fica no seu celular',
+      explanation: 'Nada é coletado nem compartilhado.',
+    },
+    start: 'Fazer login com o Google',
+    pending: 'Entrando…',
+    skip: 'Pular login',
+    connected: 'Conectado como {{email}}',
+  },
+  permissions: {
+    title: 'Deixe tocar',
+    message: 'Deixe os alarmes chegarem até você, mesmo com o celular bloqueado.',
+  },
+  offset: {
+    title: 'Quanto antes?',
+    message: 'Escolha quando os alarmes tocam. Dá para mudar em cada reunião.',
+    example: 'Alarme para uma reunião às {{time}}',
+    dayBefore: 'No dia anterior',
+    ringsAgain: 'E de novo às {{time}}',
+    ringAgain: 'Tocar de novo no início',
+    ringAgainExplanation: 'Se você desligar o alarme sem entrar',
+    finish: 'Começar',
+  },
+};

@@ -139,7 +139,6 @@ export const readiness: Section<'pt', 'readiness'> = {
     },
     paused: {
       title: 'Alarmes pausados',
-      explanation: 'Eles voltam {{when}}.',
     },
   },
   actions: {

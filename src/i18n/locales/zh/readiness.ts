@@ -134,7 +134,6 @@ export const readiness: Section<'zh', 'readiness'> = {
     },
     paused: {
       title: '闹钟已暂停',
-      explanation: '将于{{when}} 恢复。',
     },
   },
   actions: {

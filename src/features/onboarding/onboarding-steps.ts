@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+export const ONBOARDING_STEPS = ['sign-in', 'permissions', 'offset'] as const;
+
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
+
+/** Each step is a stack entry, so Android's Back and the iOS swipe lead to the previous one. */
+export function openStep(step: OnboardingStep): void {
+  router.push({ pathname: '/onboarding', params: { step } });
+}
