@@ -24,6 +24,8 @@ export interface OffsetFieldProps {
   /** Makes an empty custom field an error. Other invalid text is an error at once. */
   isSubmitted?: boolean;
   onSubmit?: () => void;
+  onFocus?: () => void;
+  onBlur?: () => void;
 }
 
 /** The offset chips and the custom field, for an owner that holds the unparsed input. */
@@ -35,6 +37,8 @@ export function OffsetField({
   isOnSurface,
   isSubmitted = false,
   onSubmit,
+  onFocus,
+  onBlur,
 }: OffsetFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatOffset } = useFormatters();
@@ -82,6 +86,8 @@ export function OffsetField({
           value={input}
           onChangeText={onChange}
           onSubmitEditing={onSubmit}
+          onFocus={onFocus}
+          onBlur={onBlur}
           error={hasError ? t(result.errorKey) : undefined}
           autoFocus={isCustomChipPressed}
           inputMode="numeric"

@@ -1,1 +1,75 @@
-export const meeting = {} as const;
+export const meeting = {
+  source: {
+    google: 'Google Calendar',
+    manual: 'Added by you',
+  },
+  recurring: 'Repeats',
+  now: 'Now',
+  dayAndTime: '{{day}}, {{time}}',
+  noLink: 'No video link',
+  allDay: {
+    label: 'all day',
+    title: 'No alarm',
+    message: 'All-day events have no start time to ring for.',
+  },
+  timeline: {
+    rings: 'Rings',
+    ringsAgain: 'Rings again',
+    starts: 'Starts',
+    started: 'Started',
+  },
+  tooSoon: 'Too soon to ring {{duration}} before, so it rang right away.',
+  schedulingError: {
+    message: 'Your phone didn’t accept this alarm, so it may not ring.',
+    action: 'Check',
+  },
+  allAlarmsOff: {
+    message: 'All alarms are off.',
+    action: 'Turn on',
+  },
+  followUp: {
+    title: 'Still to ring',
+    snooze: 'Snooze',
+    repeat: 'Repeat',
+    atStart: 'Again at the start',
+    cancel: 'Cancel: {{alarm}}',
+    cancelled: 'That ring is cancelled',
+  },
+  settings: {
+    title: 'Alarm for this meeting',
+    scopeTitle: 'Alarm for',
+    alarm: 'Alarm',
+    ring: 'Ring',
+    snoozes: 'Snoozes',
+    noSnoozes: 'None',
+    snoozeHelp: 'How many times you can snooze this alarm.',
+    series: 'Series',
+    seriesWithValue: 'Series, {{value}}',
+    setForMeeting: 'This meeting only',
+    setForSeries: 'Set for the whole series',
+    meetingDiffers: 'This meeting: {{value}}',
+    resetToSeries: 'Use the series’ settings',
+    resetToDefaults: 'Use my defaults',
+  },
+  scope: {
+    meeting: 'This meeting',
+    series: 'Whole series',
+  },
+  appliesTo: {
+    meeting: 'Applies to this meeting only.',
+    series: 'Applies to every meeting in this series, future ones too.',
+  },
+  readOnly: 'Change the time or title in Google Calendar.',
+  edit: 'Edit',
+  delete: {
+    action: 'Delete meeting',
+    title: 'Delete this meeting?',
+    message: '“{{title}}” and its alarm will be deleted.',
+    confirm: 'Delete',
+    done: 'Meeting deleted',
+  },
+  removed: {
+    title: 'This meeting is gone',
+    message: 'It was cancelled or deleted, so its alarm won’t ring.',
+  },
+} as const;

@@ -1,3 +1,77 @@
 import type { Section } from '../../section';
 
-export const meeting: Section<'pt', 'meeting'> = {};
+export const meeting: Section<'pt', 'meeting'> = {
+  source: {
+    google: 'Google Agenda',
+    manual: 'Adicionada por você',
+  },
+  recurring: 'Recorrente',
+  now: 'Agora',
+  dayAndTime: '{{day}}, {{time}}',
+  noLink: 'Sem link de vídeo',
+  allDay: {
+    label: 'o dia todo',
+    title: 'Sem alarme',
+    message: 'Eventos de dia inteiro não têm horário de início.',
+  },
+  timeline: {
+    rings: 'Toca',
+    ringsAgain: 'Toca de novo',
+    starts: 'Começa',
+    started: 'Começou',
+  },
+  tooSoon: 'Não dava tempo de tocar {{duration}} antes, então tocou na hora.',
+  schedulingError: {
+    message: 'Seu celular não aceitou este alarme, e ele pode não tocar.',
+    action: 'Verificar',
+  },
+  allAlarmsOff: {
+    message: 'Todos os alarmes estão desativados.',
+    action: 'Ativar',
+  },
+  followUp: {
+    title: 'Ainda vai tocar',
+    snooze: 'Soneca',
+    repeat: 'Repetição',
+    atStart: 'De novo no início',
+    cancel: 'Cancelar: {{alarm}}',
+    cancelled: 'Toque cancelado',
+  },
+  settings: {
+    title: 'Alarme desta reunião',
+    scopeTitle: 'Alarme para',
+    alarm: 'Alarme',
+    ring: 'Tocar',
+    snoozes: 'Sonecas',
+    noSnoozes: 'Nenhuma',
+    snoozeHelp: 'Quantas vezes você pode adiar este alarme.',
+    series: 'Série',
+    seriesWithValue: 'Série, {{value}}',
+    setForMeeting: 'Só esta reunião',
+    setForSeries: 'Definido para toda a série',
+    meetingDiffers: 'Esta reunião: {{value}}',
+    resetToSeries: 'Usar as configurações da série',
+    resetToDefaults: 'Usar meus padrões',
+  },
+  scope: {
+    meeting: 'Esta reunião',
+    series: 'Toda a série',
+  },
+  appliesTo: {
+    meeting: 'Vale só para esta reunião.',
+    series: 'Vale para todas as reuniões da série, inclusive as futuras.',
+  },
+  readOnly: 'Altere o horário ou o título no Google Agenda.',
+  edit: 'Editar',
+  delete: {
+    action: 'Excluir reunião',
+    title: 'Excluir esta reunião?',
+    message: '“{{title}}” e o alarme serão excluídos.',
+    confirm: 'Excluir',
+    done: 'Reunião excluída',
+  },
+  removed: {
+    title: 'Esta reunião não existe mais',
+    message: 'Ela foi cancelada ou excluída, então o alarme não vai tocar.',
+  },
+};

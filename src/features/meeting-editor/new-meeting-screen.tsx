@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { MeetingEditor } from './meeting-editor';
+
+export function NewMeetingScreen(): ReactElement {
+  return <MeetingEditor stored={null} />;
+}
