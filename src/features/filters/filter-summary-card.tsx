@@ -31,19 +31,17 @@ export function FilterSummaryCard(): ReactElement {
   }
 
   return (
-    <Card tone="nextAlarmCard" style={styles.card}>
+    <Card tone="nextAlarmCard" style={[styles.card, !isLargeText && styles.row]}>
       {!isLargeText && <Icon icon={count > 0 ? BellOff : BellRing} size={22} tone="onCardMuted" />}
       <View accessible aria-live="polite" style={styles.texts}>
-        <Text variant={isLargeText ? 'caption' : 'body'} weight="semibold" tone="onCard">
+        <Text weight="semibold" tone="onCard">
           {title}
         </Text>
-        {!isLargeText && (
-          <Text variant="caption" tone="onCardMuted">
-            {upcomingCount > 0
-              ? t('filters.summary.upcoming', { count: upcomingCount })
-              : t('filters.summary.noUpcoming')}
-          </Text>
-        )}
+        <Text variant="caption" tone="onCardMuted">
+          {upcomingCount > 0
+            ? t('filters.summary.upcoming', { count: upcomingCount })
+            : t('filters.summary.noUpcoming')}
+        </Text>
       </View>
       {count > 0 && (
         <Button
@@ -71,12 +69,11 @@ export function FilterSummaryCard(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     minHeight: 68,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingRight: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flexGrow: 1, flexShrink: 1 },
   hint: { paddingHorizontal: SPACING.xs },
 });

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, type ScrollView } from 'react-native';
 
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/font-scale';
 import { SPACING } from '../../ui/theme/metrics';
 import { useBackNavigation } from '../app-shell/use-back-navigation';
 import { useAppState } from '../app-state/use-app-state';
@@ -16,6 +17,8 @@ export function FiltersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useBackNavigation();
   const form = useSettingsForm();
+  // With large text, a pinned summary would leave too little room for the page.
+  const isLargeText = useIsLargeText();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isTyping, setIsTyping] = useState(false);
   const keywordCount = useAppState((state) => state.settings.silencedKeywords.length);
@@ -34,8 +37,9 @@ export function FiltersScreen(): ReactElement {
       title={t('filters.title')}
       navigation={navigation}
       scrollRef={scrollRef}
-      footer={<FilterSummaryCard />}
+      footer={!isLargeText && <FilterSummaryCard />}
     >
+      {isLargeText && <FilterSummaryCard />}
       <Text variant="label" tone="textMuted" style={styles.intro}>
         {t('filters.intro')}
       </Text>

@@ -14,6 +14,8 @@ import { SPACING } from '../../ui/theme/metrics';
 import type { SettingsFormProps } from '../settings/use-settings-form';
 import { useKeywordEditor } from './use-keyword-editor';
 
+const MAX_SINGLE_LINE_LENGTH = 28;
+
 interface KeywordGroupProps extends SettingsFormProps {
   onFocusChange: (isFocused: boolean) => void;
 }
@@ -53,7 +55,7 @@ export function KeywordGroup({ form, onFocusChange }: KeywordGroupProps): ReactE
           onBlur={() => onFocusChange(false)}
           // A single-line input would replace the line breaks of a pasted list with spaces.
           multiline
-          numberOfLines={1}
+          numberOfLines={draft.length > MAX_SINGLE_LINE_LENGTH ? 2 : 1}
           submitBehavior="submit"
           returnKeyType="done"
           autoCapitalize="none"

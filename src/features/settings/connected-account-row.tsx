@@ -32,8 +32,8 @@ export function ConnectedAccountRow({ email }: { email: string }): ReactElement 
       <ListRow
         icon={CircleUserRound}
         title={email}
-        explanation={needsReconnect ? getSyncErrorText(error) : lastSyncText}
-        explanationTone={needsReconnect ? 'danger' : undefined}
+        isTitleSingleLine
+        explanation={lastSyncText}
         trailing={
           <Button
             variant="plain"

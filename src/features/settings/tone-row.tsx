@@ -4,6 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { TONE_IDS } from '../../domain/settings';
 import { Button } from '../../ui/button';
@@ -61,6 +62,7 @@ export function ToneRow({ form }: SettingsFormProps): ReactElement {
                 trailing={
                   <Button
                     size="small"
+                    style={styles.previewButton}
                     variant={isPlaying ? 'primary' : 'tonal'}
                     icon={isPlaying ? Square : Play}
                     label={t(`settings.tone.${action}`)}
@@ -76,3 +78,6 @@ export function ToneRow({ form }: SettingsFormProps): ReactElement {
     </>
   );
 }
+
+// The shorter Stop label must not resize the button.
+const styles = StyleSheet.create({ previewButton: { minWidth: 116 } });

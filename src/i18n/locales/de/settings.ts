@@ -44,12 +44,12 @@ export const settings: Section<'de', 'settings'> = {
     connect: 'Kalender verbinden',
   },
   sound: {
-    title: 'Klingeln',
+    title: 'Klang',
   },
   offset: {
-    label: 'Vorlauf',
+    label: 'Klingeln',
     title: 'Wann es klingelt',
-    explanation: 'Gilt für alle Termine ohne eigenen Vorlauf.',
+    explanation: 'Gilt für alle Termine ohne eigene Klingelzeit.',
   },
   tone: {
     label: 'Ton',

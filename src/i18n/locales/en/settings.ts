@@ -12,7 +12,7 @@ export const settings = {
     syncing: 'Syncing…',
     synced: 'Synced {{when}}',
     never: 'Not synced yet',
-    offline: 'You’re offline. Alarms still ring, and syncing resumes when you’re back online.',
+    offline: 'You’re offline. Alarms still ring, and syncing will resume by itself.',
     skipped_one: '{{count}} event couldn’t be read and may not ring. Check it in Google Calendar.',
     skipped_other:
       '{{count}} events couldn’t be read and may not ring. Check them in Google Calendar.',
