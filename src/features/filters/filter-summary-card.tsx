@@ -70,10 +70,9 @@ const styles = StyleSheet.create({
   card: {
     minHeight: 68,
     gap: SPACING.md,
-    paddingRight: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
   texts: { flexGrow: 1, flexShrink: 1 },
   hint: { paddingHorizontal: SPACING.xs },
 });
