@@ -1,4 +1,10 @@
-import * as Notifications from 'expo-notifications';
+import {
+  AndroidImportance,
+  dismissAllNotificationsAsync,
+  getAllScheduledNotificationsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { Clock } from '../../ports/clock';
@@ -17,12 +23,12 @@ export function createNotifier(clock: Clock): Notifier {
       return;
     }
     if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      await setNotificationChannelAsync(CHANNEL_ID, {
         name: notification.channelName,
-        importance: Notifications.AndroidImportance.DEFAULT,
+        importance: AndroidImportance.DEFAULT,
       });
     }
-    await Notifications.scheduleNotificationAsync({
+    await scheduleNotificationAsync({
       identifier: notification.id,
       content: {
         title: notification.title,
@@ -37,14 +43,14 @@ export function createNotifier(clock: Clock): Notifier {
   return {
     show: (notification) => post(notification, 0),
     async schedule(notification, atMs) {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      const requests = await getAllScheduledNotificationsAsync();
       const request = requests.find(({ identifier }) => identifier === notification.id);
       if (request?.content.data?.fingerprint !== getFingerprint(notification, atMs)) {
         await post(notification, atMs);
       }
     },
     cancel: removeNotification,
-    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+    dismissAll: () => dismissAllNotificationsAsync(),
   };
 }
 
