@@ -21,12 +21,16 @@ export class PreviewPage {
     private readonly errors: string[],
   ) {}
 
-  static async open(browser: Browser, url: string): Promise<PreviewPage> {
+  static async open(
+    browser: Browser,
+    url: string,
+    reducedMotion: 'reduce' | 'no-preference' = 'reduce',
+  ): Promise<PreviewPage> {
     const page = await browser.newPage({
       deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2),
       locale: 'en-GB',
       timezoneId: 'Europe/Berlin',
-      reducedMotion: 'reduce',
+      reducedMotion,
     });
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const errors: string[] = [];

@@ -24,9 +24,11 @@ function useIsSchedulerRinging(dependencies: ServiceDependencies): boolean {
   useEffect(() => {
     const { alarmScheduler } = dependencies;
     function update(): void {
-      const read = alarmScheduler
-        .getRingingAlarms()
-        .then((alarms) => setIsRinging(alarms.length > 0));
+      const read = alarmScheduler.getRingingAlarms().then(async (alarms) => {
+        setIsRinging(alarms.length > 0);
+        // Over the lock screen, the native cover would otherwise hide the Stop alarm button.
+        if (alarms.length > 0) await alarmScheduler.confirmRingScreenVisible();
+      });
       void logFailure(dependencies, 'getRingingAlarms', read);
     }
     update();

@@ -104,6 +104,7 @@ export function HistoryScreen(): ReactElement {
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => (item.type === 'day' ? String(item.day) : item.entry.id)}
+          maintainVisibleContentPosition={{ disabled: true }}
           getItemType={({ type }) => type}
           contentContainerStyle={{
             paddingHorizontal: SPACING.lg,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RingingMeeting } from '../../domain/alarms/get-ringing-meetings';
 import { getStartCountdown } from '../../domain/alarms/get-start-countdown';
 import { Text } from '../../ui/text';
-import { useFontScale } from '../../ui/theme/font-scale';
+import { useFontScale, useIsLargeText } from '../../ui/theme/font-scale';
 import { useTheme } from '../../ui/theme/theme-provider';
 import { CountdownFigure } from './countdown-figure';
 import { ProgressRing } from './progress-ring';
@@ -28,6 +28,7 @@ export function CountdownDial({ ringingMeeting, texts, nowMs }: CountdownDialPro
   const { colors } = useTheme();
   const [diameter, setDiameter] = useState(MAX_DIAMETER);
   const minHeight = 2 * STATUS_LINE_HEIGHT * useFontScale();
+  const minDiameter = useIsLargeText() ? MIN_LARGE_DIAMETER : MIN_DIAMETER;
   const { meeting, alarm } = ringingMeeting;
   const countdown = meeting && getStartCountdown(alarm, nowMs);
   const { status, statusTone, title } = texts;
@@ -44,7 +45,7 @@ export function CountdownDial({ ringingMeeting, texts, nowMs }: CountdownDialPro
         aria-label={status ?? title}
         style={[StyleSheet.absoluteFill, styles.content]}
       >
-        {diameter < MIN_DIAMETER ? (
+        {diameter < minDiameter ? (
           <Text weight="semibold" tone={statusTone} align="center">
             {status}
           </Text>

@@ -1,6 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { StartCountdown } from '../../domain/alarms/get-start-countdown';
 import { HOUR_MS, MINUTE_MS } from '../../domain/duration';
@@ -8,6 +9,7 @@ import { useFormatters } from '../../i18n/i18n-provider';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { FontScaleContext, useFontScale } from '../../ui/theme/font-scale';
+import { SPACING } from '../../ui/theme/metrics';
 
 const MINUTES_PER_HOUR = HOUR_MS / MINUTE_MS;
 const MAX_FULL_SIZE_FONT_SCALE = 1.3;
@@ -62,10 +64,19 @@ export function CountdownFigure({ countdown, isSmall }: CountdownFigureProps): R
         <Icon icon={BellRing} size={isSmall ? 44 : 72} tone="accent" />
       )}
       {countdown?.phase === 'starting' && (
-        <Text variant={isSmall ? 'label' : 'heading'} weight="semibold" align="center">
+        <Text
+          variant={isSmall ? 'label' : 'heading'}
+          weight="semibold"
+          align="center"
+          style={styles.starting}
+        >
           {t('ring.status.starting')}
         </Text>
       )}
     </FontScaleContext>
   );
 }
+
+const styles = StyleSheet.create({
+  starting: { paddingTop: SPACING.sm },
+});

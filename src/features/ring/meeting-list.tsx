@@ -19,25 +19,34 @@ interface CardOptions {
   nowMs: number;
   /** Makes each card one short row, with its Join beside the texts. */
   isDense: boolean;
+  /** Also removes the spare padding, for a short screen that shows the keypad. */
+  isCompact: boolean;
   onJoin: (meeting: Meeting) => void;
 }
 
 function MeetingCard(props: CardOptions & { ringingMeeting: RingingMeeting }): ReactElement {
-  const { ringingMeeting, nowMs, isDense, onJoin } = props;
+  const { ringingMeeting, nowMs, isDense, isCompact, onJoin } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const getJoinLabel = useJoinLabel();
   const { title, status, statusTone, schedule, location } = useRingTexts(ringingMeeting, nowMs);
   const { meeting } = ringingMeeting;
   return (
-    <View style={[styles.card, isDense && styles.denseCard, { backgroundColor: colors.surface }]}>
+    <View
+      style={[
+        styles.card,
+        isDense && styles.denseCard,
+        isCompact && styles.compactCard,
+        { backgroundColor: colors.surface },
+      ]}
+    >
       <View accessible style={isDense ? styles.denseTexts : styles.texts}>
         {status !== null && (
           <Text variant={isDense ? 'caption' : 'label'} weight="semibold" tone={statusTone}>
             {status}
           </Text>
         )}
-        <Text variant={isDense ? 'button' : 'figure'} numberOfLines={isDense ? 1 : 2}>
+        <Text variant={isDense ? 'button' : 'figure'} numberOfLines={isCompact ? 1 : 2}>
           {title}
         </Text>
         <Text variant={isDense ? 'caption' : 'body'} tone="textMuted" isTabular>
@@ -64,12 +73,12 @@ export function MeetingList({
   ...cardOptions
 }: CardOptions & { ringingMeetings: readonly RingingMeeting[] }): ReactElement {
   const { t } = useTranslation();
-  const { isDense } = cardOptions;
+  const { isDense, isCompact } = cardOptions;
   return (
-    <View style={isDense ? styles.denseList : styles.list}>
+    <View style={[styles.list, { gap: isDense ? SPACING.sm : SPACING.md }]}>
       <View style={styles.heading}>
-        <Icon icon={BellRing} size={isDense ? 20 : 28} tone="accent" />
-        <Text role="heading" variant={isDense ? 'heading' : 'title'}>
+        <Icon icon={BellRing} size={isCompact ? 20 : 28} tone="accent" />
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
           {t('ring.meetingCount', { count: ringingMeetings.length })}
         </Text>
       </View>
@@ -85,8 +94,7 @@ export function MeetingList({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md, paddingTop: SPACING.sm },
-  denseList: { gap: SPACING.sm },
+  list: { flexGrow: 1, justifyContent: 'center' },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -98,9 +106,10 @@ const styles = StyleSheet.create({
   denseCard: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
     borderRadius: RADII.group,
   },
+  compactCard: { paddingVertical: 6 },
   texts: { gap: 2 },
   denseTexts: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RingingMeeting } from '../../domain/alarms/get-ringing-meetings';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/font-scale';
 import { SPACING } from '../../ui/theme/metrics';
 import type { TextVariant } from '../../ui/theme/typography';
 import { CountdownDial } from './countdown-dial';
@@ -12,6 +13,8 @@ import { useRingTexts } from './use-ring-texts';
 
 const MAX_FULL_SIZE_TITLE_LENGTH = 40;
 const MAX_MEDIUM_SIZE_TITLE_LENGTH = 80;
+/** The regular count shows a title of 200 characters in full. */
+const MAX_TITLE_LINE_COUNTS = { regular: 7, reduced: 4, keypad: 2 };
 
 interface MeetingSummaryProps {
   ringingMeeting: RingingMeeting;
@@ -29,6 +32,7 @@ function getTitleVariant({ length }: string, isCompact: boolean): TextVariant {
 export function MeetingSummary(props: MeetingSummaryProps): ReactElement {
   const { ringingMeeting, nowMs, hasDial } = props;
   const isCompact = useIsCompactHeight();
+  const titleRoom = useIsLargeText() || isCompact ? 'reduced' : 'regular';
   const texts = useRingTexts(ringingMeeting, nowMs);
   const { title, status, statusTone, schedule, location } = texts;
   const hasLink = Boolean(ringingMeeting.meeting?.joinUrl);
@@ -45,7 +49,7 @@ export function MeetingSummary(props: MeetingSummaryProps): ReactElement {
           role="heading"
           variant={getTitleVariant(title, isCompact)}
           align="center"
-          numberOfLines={hasDial && !isCompact ? 7 : hasDial ? 5 : 2}
+          numberOfLines={hasDial ? MAX_TITLE_LINE_COUNTS[titleRoom] : MAX_TITLE_LINE_COUNTS.keypad}
         >
           {title}
         </Text>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { RingingMeeting } from '../../domain/alarms/get-ringing-meetings';
 import type { Settings } from '../../domain/settings';
 import { Button } from '../../ui/button';
+import { FontScaleContext, useFontScale } from '../../ui/theme/font-scale';
 import { useJoinLabel } from '../join/use-join-label';
 import { DismissSlider } from './dismiss-slider';
 import { DismissSum } from './dismiss-sum';
@@ -14,6 +15,8 @@ import type { RingAnswers } from './use-ring-answers';
 
 const BUTTON_HEIGHT = 64;
 const COMPACT_SUM_BUTTON_HEIGHT = 52;
+/** The labels are large already. Beyond this they would wrap and push the meeting off the screen. */
+const MAX_FONT_SCALE = 1.4;
 
 interface RingControlsProps {
   ringingMeetings: readonly RingingMeeting[];
@@ -28,13 +31,14 @@ interface RingControlsProps {
 export function RingControls(props: RingControlsProps): ReactElement {
   const { ringingMeetings, alarmSetKey, dismissMode, nowMs, isCompact, answers } = props;
   const { t } = useTranslation();
+  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
   const getJoinLabel = useJoinLabel();
   // Each of several meetings has its Join in the list.
   const meeting = ringingMeetings.length === 1 ? ringingMeetings[0]?.meeting : null;
   const height = isCompact && dismissMode === 'sum' ? COMPACT_SUM_BUTTON_HEIGHT : BUTTON_HEIGHT;
   const dismiss = (): void => void answers.dismiss();
   return (
-    <>
+    <FontScaleContext value={fontScale}>
       {dismissMode === 'sum' && (
         <DismissSum key={alarmSetKey} isCompact={isCompact} onDismiss={dismiss} />
       )}
@@ -63,6 +67,6 @@ export function RingControls(props: RingControlsProps): ReactElement {
           onPress={dismiss}
         />
       )}
-    </>
+    </FontScaleContext>
   );
 }

@@ -57,9 +57,13 @@ export function RingScreen(): ReactElement {
       <ScrollView
         alwaysBounceVertical={false}
         style={[styles.subject, hasKeypad ? styles.shrinkingSubject : styles.growingSubject]}
-        contentContainerStyle={[columnStyle, { paddingTop: margin - gap, paddingBottom: gap }]}
+        contentContainerStyle={[
+          columnStyle,
+          { paddingTop: margin - gap },
+          !hasKeypad && styles.subjectEnd,
+        ]}
       >
-        {!hasKeypad && !isCompact && (
+        {!hasKeypad && !isCompact && !isLargeText && (
           <Text tone="textMuted" align="center" isTabular>
             {formatTime(nowMs)}
           </Text>
@@ -71,13 +75,14 @@ export function RingScreen(): ReactElement {
             ringingMeetings={ringingMeetings}
             nowMs={nowMs}
             isDense={needsDenseList && !isLargeText}
+            isCompact={isCompact && hasKeypad}
             onJoin={answers.join}
           />
         )}
       </ScrollView>
       <ScrollView
         alwaysBounceVertical={false}
-        style={{ flexGrow: hasKeypad ? 1 : 0 }}
+        style={{ flexGrow: hasKeypad ? 1 : 0, marginTop: SPACING.sm }}
         contentContainerStyle={[columnStyle, { gap }]}
       >
         <RingControls
@@ -85,7 +90,7 @@ export function RingScreen(): ReactElement {
           alarmSetKey={alarmSetKey}
           dismissMode={dismissMode}
           nowMs={nowMs}
-          isCompact={isCompact || (hasKeypad && isLargeText)}
+          isCompact={isCompact}
           answers={answers}
         />
       </ScrollView>
@@ -97,6 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { flexGrow: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   subject: { minHeight: MIN_SUBJECT_HEIGHT },
+  subjectEnd: { paddingBottom: SPACING.sm },
   growingSubject: { flex: 1 },
   // The large factor makes the subject give up its height before the controls give up any.
   shrinkingSubject: { flexGrow: 0, flexShrink: 10_000 },
