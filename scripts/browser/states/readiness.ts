@@ -70,5 +70,6 @@ export const READINESS_STATES: ScreenState[] = [
     scenario: { permissions: { doNotDisturb: 'denied' } },
     path: '/settings',
   },
+  { name: 'card-ready', variants: ['de', 'small', 'large-text'], path: '/settings' },
   { name: 'card-countdown', path: '/settings', steps: startTest },
 ];

@@ -50,8 +50,8 @@ export function OffsetStep(): ReactElement {
           />
         </GroupItem>
         <SwitchRow
-          title={t('onboarding.offset.ringAgain')}
-          explanation={t('onboarding.offset.ringAgainExplanation')}
+          title={t('settings.ringAgain.label')}
+          explanation={t('settings.ringAgain.explanation')}
           value={ringAgainAtStart}
           onChange={(isOn) => saveSettings({ ringAgainAtStart: isOn })}
         />

@@ -37,9 +37,7 @@ function SignInActions(): ReactElement {
   if (email !== undefined || !authClient.isConfigured) {
     return (
       <>
-        {email === undefined ? (
-          <Banner tone="neutral" message={t('account.errors.notConfigured')} />
-        ) : (
+        {email !== undefined && (
           <Banner
             tone="success"
             icon={CircleCheck}
@@ -71,6 +69,7 @@ function SignInActions(): ReactElement {
 
 export function SignInStep(): ReactElement {
   const { t } = useTranslation();
+  const { authClient } = useServices();
   return (
     <StepLayout
       step="sign-in"
@@ -79,6 +78,9 @@ export function SignInStep(): ReactElement {
       message={t('onboarding.signIn.message')}
       footer={<SignInActions />}
     >
+      {!authClient.isConfigured && (
+        <Banner tone="neutral" message={t('account.errors.notConfigured')} />
+      )}
       <Group>
         {PRIVACY_FACTS.map(({ id, icon }) => (
           <ListRow

@@ -30,11 +30,15 @@ export function WelcomeIllustration(): ReactElement {
         <View style={styles.bell}>
           <Icon icon={BellRing} size={30} tone="onCard" />
         </View>
-        <Text variant="figure" tone="onCard" numberOfLines={1} adjustsFontSizeToFit isTabular>
+        <Text
+          allowFontScaling={false}
+          variant="figure"
+          tone="onCard"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          isTabular
+        >
           {formatMinuteOfDay(SAMPLE_START_MINUTE - defaultOffsetMin)}
-        </Text>
-        <Text variant="caption" tone="onCardMuted" align="center" numberOfLines={2}>
-          {t('onboarding.sample.startsIn', { duration: formatDuration(defaultOffsetMin) })}
         </Text>
         <View style={styles.join}>
           <Icon icon={Video} size={18} tone="nextAlarmCard" />
@@ -43,11 +47,11 @@ export function WelcomeIllustration(): ReactElement {
       <View style={styles.event}>
         <IconTile icon={Calendar} />
         <View>
-          <Text variant="caption" weight="semibold">
+          <Text allowFontScaling={false} variant="label" weight="semibold">
             {t('onboarding.sample.title')}
           </Text>
-          <Text variant="caption" tone="textMuted" isTabular>
-            {formatMinuteOfDay(SAMPLE_START_MINUTE)}
+          <Text allowFontScaling={false} variant="caption" tone="textMuted">
+            {t('onboarding.sample.startsIn', { duration: formatDuration(defaultOffsetMin) })}
           </Text>
         </View>
       </View>
@@ -76,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: 228,
     alignItems: 'center',
     paddingHorizontal: SPACING.sm,
-    paddingTop: SPACING.xl,
+    paddingTop: SPACING.lg,
     paddingBottom: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: 2,
@@ -84,8 +88,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.nextAlarmCard,
   },
   bell: {
-    marginBottom: SPACING.sm,
-    padding: SPACING.md,
+    marginBottom: SPACING.xs,
+    padding: 10,
     borderRadius: RADII.full,
     borderWidth: 3,
     borderColor: colors.onCardMuted,
@@ -101,8 +105,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   event: {
     position: 'absolute',
-    top: 0,
-    right: '58%',
+    top: 130,
+    minWidth: 188,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -9,8 +9,7 @@ export const onboarding: Section<'de', 'onboarding'> = {
   },
   signIn: {
     title: 'Nie mehr zu spät',
-    message:
-      'Deine Termine klingeln wie ein Wecker: im Vollbild und nur einen Tipp vom Anruf entfernt.',
+    message: 'Termine klingeln wie ein Wecker, im Vollbild. Einmal tippen und du bist dabei.',
     readOnly: {
       title: 'Nur Lesezugriff',
       explanation: 'Die App kann deinen Kalender nicht ändern.',
@@ -34,8 +33,6 @@ export const onboarding: Section<'de', 'onboarding'> = {
     example: 'Ein Termin um {{time}} klingelt um',
     dayBefore: 'Am Vortag',
     ringsAgain: 'Und noch einmal um {{time}}',
-    ringAgain: 'Zu Beginn erneut klingeln',
-    ringAgainExplanation: 'Wenn du den Alarm beendest, ohne teilzunehmen',
     finish: 'Los geht’s',
   },
 };

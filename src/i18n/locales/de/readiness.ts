@@ -7,7 +7,7 @@ export const readiness: Section<'de', 'readiness'> = {
     ready: 'Alles bereit',
     readyExplanation: 'Nichts davon hält deine Alarme auf.',
     warning: 'Fast bereit',
-    danger: 'Alarme in Gefahr',
+    danger: 'Alarme klingeln eventuell nicht',
     problemCount_one: '{{count}} Punkt zu prüfen',
     problemCount_other: '{{count}} Punkte zu prüfen',
   },
@@ -70,7 +70,7 @@ export const readiness: Section<'de', 'readiness'> = {
     lastAlarm: 'Der letzte klingelt {{when}}.',
     footer:
       'Alarme werden bis zu {{days}} Tage im Voraus gestellt und klingeln auch offline. Spätere folgen, wenn sie näher rücken.',
-    lastSync: 'Letzter Abgleich',
+    lastSync: 'Synchronisiert',
     neverSynced: 'Noch nie',
   },
   problems: {

@@ -23,7 +23,7 @@ export const onboarding = {
   },
   permissions: {
     title: 'Let it ring',
-    message: 'Let alarms reach you, even when your phone is locked.',
+    message: 'These permissions let alarms reach you even when your phone is locked.',
   },
   offset: {
     title: 'How early?',
@@ -31,8 +31,6 @@ export const onboarding = {
     example: 'A {{time}} meeting rings at',
     dayBefore: 'The day before',
     ringsAgain: 'And again at {{time}}',
-    ringAgain: 'Ring again at start',
-    ringAgainExplanation: 'If you dismiss the early alarm without joining',
     finish: 'Get started',
   },
 } as const;

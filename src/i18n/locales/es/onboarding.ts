@@ -34,8 +34,6 @@ export const onboarding: Section<'es', 'onboarding'> = {
     example: 'Alarma para una reunión a las {{time}}',
     dayBefore: 'El día anterior',
     ringsAgain: 'Y otra vez a las {{time}}',
-    ringAgain: 'Volver a sonar al empezar',
-    ringAgainExplanation: 'Si detienes la alarma sin unirte',
     finish: 'Empezar',
   },
 };

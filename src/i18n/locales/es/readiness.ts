@@ -7,7 +7,7 @@ export const readiness: Section<'es', 'readiness'> = {
     ready: 'Todo listo',
     readyExplanation: 'Nada de esto bloquea tus alarmas.',
     warning: 'Casi listo',
-    danger: 'Puede que no suene',
+    danger: 'Las alarmas podrían no sonar',
     problemCount_one: '{{count}} cosa que revisar',
     problemCount_other: '{{count}} cosas que revisar',
   },

@@ -33,8 +33,6 @@ export const onboarding: Section<'fr', 'onboarding'> = {
     example: 'Une réunion à {{time}} sonne à',
     dayBefore: 'La veille',
     ringsAgain: 'Puis de nouveau à {{time}}',
-    ringAgain: 'Sonner à nouveau au début',
-    ringAgainExplanation: 'Si vous arrêtez l’alarme sans rejoindre l’appel',
     finish: 'Commencer',
   },
 };

@@ -7,7 +7,7 @@ export const readiness: Section<'fr', 'readiness'> = {
     ready: 'Tout est prêt',
     readyExplanation: 'Rien ici ne bloque vos alarmes.',
     warning: 'Presque prêt',
-    danger: 'Alarmes compromises',
+    danger: 'Les alarmes risquent de ne pas sonner',
     problemCount_one: '{{count}} point à vérifier',
     problemCount_other: '{{count}} points à vérifier',
   },

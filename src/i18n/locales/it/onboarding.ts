@@ -34,8 +34,6 @@ export const onboarding: Section<'it', 'onboarding'> = {
     example: 'Sveglia per una riunione alle {{time}}',
     dayBefore: 'Il giorno prima',
     ringsAgain: 'E di nuovo alle {{time}}',
-    ringAgain: 'Suona di nuovo all’inizio',
-    ringAgainExplanation: 'Se interrompi la sveglia senza partecipare',
     finish: 'Inizia',
   },
 };

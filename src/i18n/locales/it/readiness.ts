@@ -7,7 +7,7 @@ export const readiness: Section<'it', 'readiness'> = {
     ready: 'È tutto pronto',
     readyExplanation: 'Niente qui blocca le tue sveglie.',
     warning: 'Quasi pronto',
-    danger: 'Sveglie a rischio',
+    danger: 'Le sveglie potrebbero non suonare',
     problemCount_one: '{{count}} cosa da controllare',
     problemCount_other: '{{count}} cose da controllare',
   },

@@ -33,8 +33,6 @@ export const onboarding: Section<'pt', 'onboarding'> = {
     example: 'Alarme para uma reunião às {{time}}',
     dayBefore: 'No dia anterior',
     ringsAgain: 'E de novo às {{time}}',
-    ringAgain: 'Tocar de novo no início',
-    ringAgainExplanation: 'Se você desligar o alarme sem entrar',
     finish: 'Começar',
   },
 };

@@ -7,7 +7,7 @@ export const readiness: Section<'pt', 'readiness'> = {
     ready: 'Tudo certo',
     readyExplanation: 'Nada aqui impede seus alarmes.',
     warning: 'Quase pronto',
-    danger: 'Pode não tocar',
+    danger: 'Os alarmes podem não tocar',
     problemCount_one: '{{count}} item para verificar',
     problemCount_other: '{{count}} itens para verificar',
   },

@@ -29,12 +29,10 @@ export const onboarding: Section<'zh', 'onboarding'> = {
   },
   offset: {
     title: '提前多久？',
-    message: '选择闹钟何时响铃，每场会议都可以单独调整。',
+    message: '选择响铃时间，每场会议可单独调整。',
     example: '{{time}} 的会议响铃时间',
     dayBefore: '前一天',
     ringsAgain: '{{time}} 再响一次',
-    ringAgain: '开始时再次响铃',
-    ringAgainExplanation: '关闭提前的闹钟但未加入会议时',
     finish: '开始使用',
   },
 };
