@@ -12,6 +12,7 @@ const VARIANTS = {
   surface: { foreground: 'text', background: 'surface' },
   primary: { foreground: 'onAccent', background: 'accent' },
   tonal: { foreground: 'accent', background: 'accentContainer' },
+  onCard: { foreground: 'nextAlarmCard', background: 'onCard' },
   plain: { foreground: 'textMuted', background: null },
 } satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
 

@@ -18,11 +18,9 @@ function buildResponse(
   return { attendees: [{ self: true, responseStatus }] };
 }
 
-function scrollList({ page, waitUntilIdle }: PreviewPage, top: number): Promise<void> {
-  return page
-    .getByTestId('meeting-list')
-    .evaluate((list, scrollTop) => void (list.scrollTop = scrollTop), top)
-    .then(waitUntilIdle);
+async function scrollToRows({ find, t, waitUntilIdle }: PreviewPage): Promise<void> {
+  await find(t('shared.day.today')).evaluate((heading) => heading.scrollIntoView());
+  await waitUntilIdle();
 }
 
 async function typeQuery(
@@ -59,13 +57,13 @@ export const HOME_STATES: ScreenState[] = [
     name: 'twelve-hour',
     variants: ['small'],
     scenario: { ...ROW_STATES, uses24HourClock: false },
-    steps: (app) => scrollList(app, 200),
+    steps: scrollToRows,
   },
   {
     name: 'rows',
     variants: ALL_VARIANTS,
     scenario: ROW_STATES,
-    steps: (app) => scrollList(app, 330),
+    steps: scrollToRows,
   },
   {
     name: 'now',
@@ -83,11 +81,11 @@ export const HOME_STATES: ScreenState[] = [
       ...SAMPLE,
       meetings: [{ title: 'Call the landlord', startsInMin: 10, durationMin: 15, offsetMin: 15 }],
     },
-    setUp: ({ context, services, phone }) =>
-      services.dismissAlarms(
-        context,
-        phone.alarmScheduler.getRingingEntries().map(({ meetingId }) => meetingId),
-      ),
+    setUp: async ({ context, services, phone }) => {
+      await phone.clock.advance(0);
+      const meetingIds = phone.alarmScheduler.getRingingEntries().map(({ meetingId }) => meetingId);
+      await services.dismissAlarms(context, meetingIds);
+    },
   },
   {
     name: 'snoozed',
@@ -153,7 +151,7 @@ export const HOME_STATES: ScreenState[] = [
         await services.setCalendarEnabled(context, id, true);
       }
     },
-    steps: (app) => scrollList(app, 330),
+    steps: scrollToRows,
   },
   {
     name: 'refused',

@@ -5,51 +5,56 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NextAlarm } from '../../domain/agenda/build-agenda';
-import { HOUR_MS } from '../../domain/duration';
+import { DAY_MS, HOUR_MS } from '../../domain/duration';
 import { describeJoinUrl } from '../../domain/join-url/describe-join-url';
 import { getLocalDay } from '../../domain/local-time';
 import { useFormatters } from '../../i18n/i18n-provider';
+import type { AppState } from '../../services/app-state';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { PressableBase } from '../../ui/pressable-base';
 import { Text } from '../../ui/text';
-import { useFontScale } from '../../ui/theme/font-scale';
+import { useIsLargeText } from '../../ui/theme/font-scale';
 import { SPACING } from '../../ui/theme/metrics';
 import { useAppState } from '../app-state/use-app-state';
 import { Countdown } from './countdown';
 import { JoinButton } from './join-button';
 import { useIsNarrow } from './use-is-narrow';
 
-/** At 100% text, Join moves below the title rather than leave it less than this. */
-const MIN_TITLE_WIDTH = 136;
-
-/** Returns "Rings 09:55 · Starts 10:00 · Google Meet". A day is named only where it changes. */
-function useDetails({ meeting, fireAtMs }: NextAlarm): string {
+/** Returns "Rings 09:55" and "Starts 10:00 · Google Meet". A day is named only where it changes. */
+function useDetails({ meeting, fireAtMs }: NextAlarm): [string, string] {
   const { t } = useTranslation();
   const { formatDayAndTime, formatTime } = useFormatters();
-  const times = useAppState(({ nowMs, timeZone }) => {
-    const formatAfter = (atMs: number, precedingMs: number): string =>
-      getLocalDay(atMs, timeZone) === getLocalDay(precedingMs, timeZone)
-        ? formatTime(atMs)
-        : formatDayAndTime(atMs, nowMs);
-    const rings = t('home.card.rings', { when: formatAfter(fireAtMs, nowMs) });
-    return `${rings} · ${t('home.card.starts', { when: formatAfter(meeting.startMs, fireAtMs) })}`;
-  });
-  if (meeting.joinUrl === null) return times;
-  const { serviceName, host } = describeJoinUrl(meeting.joinUrl);
-  return `${times} · ${serviceName ?? host}`;
+
+  function formatAfter(atMs: number, precedingMs: number, { nowMs, timeZone }: AppState): string {
+    const isSameDay = getLocalDay(atMs, timeZone) === getLocalDay(precedingMs, timeZone);
+    return isSameDay ? formatTime(atMs) : formatDayAndTime(atMs, nowMs);
+  }
+
+  const ringTime = useAppState((state) => formatAfter(fireAtMs, state.nowMs, state));
+  const startTime = useAppState((state) => formatAfter(meeting.startMs, fireAtMs, state));
+  const link = meeting.joinUrl === null ? null : describeJoinUrl(meeting.joinUrl);
+  const startParts = [t('home.card.starts', { when: startTime }), link?.serviceName ?? link?.host];
+  return [t('home.card.rings', { when: ringTime }), startParts.filter(Boolean).join(' · ')];
 }
 
 export function CountdownCard({ alarm }: { alarm: NextAlarm }): ReactElement {
   const { meeting, kind, fireAtMs } = alarm;
   const { t } = useTranslation();
   const details = useDetails(alarm);
-  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
   const hasHours = useAppState(({ nowMs }) => fireAtMs - nowMs >= HOUR_MS);
-  const isJoinBesideCountdown = !isNarrow && !hasHours;
+  const hasDays = useAppState(({ nowMs }) => fireAtMs - nowMs >= DAY_MS);
+  const isJoinBesideCountdown = !hasHours && !isLargeText;
   const title = meeting.title || t('shared.untitledMeeting');
-  const joinButton = <JoinButton meeting={meeting} variant="onCard" />;
+  const joinButton = (
+    <JoinButton
+      meeting={meeting}
+      variant="onCard"
+      isCompact={!isLargeText && (isNarrow || hasDays)}
+    />
+  );
   return (
     <Card tone="nextAlarmCard" testID="next-alarm-card">
       <View style={styles.caption}>
@@ -58,23 +63,23 @@ export function CountdownCard({ alarm }: { alarm: NextAlarm }): ReactElement {
           {t(kind === 'snooze' ? 'home.card.snoozedFor' : 'home.card.nextAlarmIn')}
         </Text>
       </View>
-      <View style={styles.countdownRow}>
+      <View style={styles.row}>
         <View style={styles.fill}>
           <Countdown fireAtMs={fireAtMs} />
         </View>
         {isJoinBesideCountdown && joinButton}
       </View>
-      <View style={styles.meetingRow}>
+      <View style={[styles.meeting, !isLargeText && styles.row]}>
         <PressableBase
-          accessibilityLabel={`${title}, ${details}`}
+          accessibilityLabel={[title, ...details].join(', ')}
           onPress={() => router.push(`/meeting/${meeting.id}`)}
-          style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+          style={[styles.titles, !isLargeText && styles.fill]}
         >
           <Text variant="heading" tone="onCard" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="label" tone="onCardMuted">
-            {details}
+            {details.join(isJoinBesideCountdown && !isNarrow ? ' · ' : '\n')}
           </Text>
         </PressableBase>
         {!isJoinBesideCountdown && joinButton}
@@ -86,13 +91,7 @@ export function CountdownCard({ alarm }: { alarm: NextAlarm }): ReactElement {
 const styles = StyleSheet.create({
   caption: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1 },
-  countdownRow: { flexDirection: 'row', alignItems: 'center' },
-  meetingRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingTop: SPACING.sm,
-  },
-  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  meeting: { gap: SPACING.md, paddingTop: SPACING.sm },
+  titles: { gap: 2 },
 });

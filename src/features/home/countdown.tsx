@@ -8,6 +8,7 @@ import { useFormatters } from '../../i18n/i18n-provider';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useCurrentSecond } from '../app-state/use-current-second';
+import { useIsNarrow } from './use-is-narrow';
 
 const LARGE_PART_COUNT = 2;
 
@@ -16,6 +17,9 @@ export function Countdown({ fireAtMs }: { fireAtMs: number }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const remainingMs = Math.max(0, fireAtMs - useCurrentSecond());
+  const parts = splitCountdown(remainingMs);
+  const hasDays = parts[0]?.unit === 'days';
+  const largeVariant = useIsNarrow() && hasDays ? 'title' : 'display';
   return (
     <View
       accessible
@@ -24,12 +28,12 @@ export function Countdown({ fireAtMs }: { fireAtMs: number }): ReactElement {
       testID="countdown"
     >
       <View aria-hidden style={styles.parts}>
-        {splitCountdown(remainingMs).map(({ unit, count }, index) => {
+        {parts.map(({ unit, count }, index) => {
           const isLarge = index < LARGE_PART_COUNT;
           return (
             <View key={unit} style={styles.part}>
               <Text
-                variant={isLarge ? 'display' : 'figure'}
+                variant={isLarge ? largeVariant : 'figure'}
                 tone={isLarge ? 'onCard' : 'onCardMuted'}
                 isTabular
               >

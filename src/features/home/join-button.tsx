@@ -23,12 +23,13 @@ export function JoinButton({ meeting, variant, isCompact }: JoinButtonProps): Re
   if (meeting.joinUrl === null) return null;
   const buttonProps = {
     icon: Video,
+    variant,
     accessibilityLabel: `${getJoinLabel(meeting.joinUrl)}, ${meeting.title || t('shared.untitledMeeting')}`,
     onPress: () => joinMeeting(meeting),
   };
   return isCompact ? (
-    <IconButton {...buttonProps} variant="primary" />
+    <IconButton {...buttonProps} />
   ) : (
-    <Button {...buttonProps} variant={variant} size="small" label={t('shared.join')} />
+    <Button {...buttonProps} size="small" label={t('shared.join')} />
   );
 }

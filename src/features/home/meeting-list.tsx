@@ -14,6 +14,7 @@ import { useAppState } from '../app-state/use-app-state';
 import { useAgenda, useAgendaSelector } from './agenda-context';
 import { DayHeading } from './day-heading';
 import { HomeBanner } from './home-banner';
+import { ListCell } from './list-cell';
 import { ListControls } from './list-controls';
 import { MeetingRow } from './meeting-row';
 import { NextAlarmCard } from './next-alarm-card';
@@ -41,7 +42,6 @@ export const MeetingList = memo(function MeetingList(): ReactElement {
   const { query, isOpen: isSearchOpen, closeSearch } = search;
   const [filter, setFilter] = useState<AlarmFilter>('all');
   const { syncNow, isSyncing } = useSyncNow();
-  const isConnected = useAppState((state) => state.account !== null);
   const hasMeetings = useAgenda((agenda) => agenda.entries.length > 0);
 
   const selectAgenda = useAgendaSelector();
@@ -76,24 +76,28 @@ export const MeetingList = memo(function MeetingList(): ReactElement {
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      contentContainerStyle={[
+        styles.content,
+        !hasMeetings && styles.fill,
+        { paddingBottom: insets.bottom + SPACING.lg },
+      ]}
       refreshControl={
-        isConnected ? (
-          <RefreshControl
-            refreshing={isSyncing}
-            onRefresh={() => void syncNow()}
-            colors={[colors.accent]}
-            tintColor={colors.textMuted}
-            progressBackgroundColor={colors.surface}
-          />
-        ) : undefined
+        <RefreshControl
+          refreshing={isSyncing}
+          onRefresh={() => void syncNow()}
+          colors={[colors.accent]}
+          tintColor={colors.textMuted}
+          progressBackgroundColor={colors.surface}
+        />
       }
+      ListHeaderComponentStyle={hasMeetings ? undefined : styles.fill}
       ListHeaderComponent={
         <View style={styles.header}>
-          {!isSearchOpen && <HomeBanner />}
+          {!isSearchOpen && <HomeBanner hasMeetings={hasMeetings} />}
           {!isSearchOpen && <NextAlarmCard />}
           {(hasMeetings || isSearchOpen) && (
             <ListControls search={search} filter={filter} onFilterChange={handleFilterChange} />
@@ -110,5 +114,6 @@ export const MeetingList = memo(function MeetingList(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg },
-  header: { gap: SPACING.md },
+  header: { flexGrow: 1, gap: SPACING.md },
+  fill: { flexGrow: 1 },
 });

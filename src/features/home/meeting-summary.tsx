@@ -21,7 +21,7 @@ import type { MeetingTexts } from './use-meeting-texts';
 const SOURCE_ICONS = { google: Calendar, manual: Pencil };
 const SOURCE_ICON_SIZE = 13;
 const CAPTION_LINE_HEIGHT = 17;
-const TIME_WIDTHS = { hour24: 48, hour12: 72 };
+const TIME_WIDTHS = { hour24: 52, hour12: 78 };
 
 /** With one calendar on, its color and name would tell the user nothing. */
 function findCalendarAmongSeveral(
@@ -77,7 +77,7 @@ export function MeetingSummary({ entry, texts }: MeetingSummaryProps): ReactElem
           {times}
         </Text>
       ) : (
-        <View style={[styles.lines, { minWidth: timeWidth, maxWidth: timeWidth + SPACING.sm }]}>
+        <View style={[styles.lines, { width: timeWidth }]}>
           <Text
             variant={meeting.allDay ? 'caption' : 'label'}
             weight="semibold"
@@ -94,7 +94,12 @@ export function MeetingSummary({ entry, texts }: MeetingSummaryProps): ReactElem
         </View>
       )}
       <View style={[styles.lines, !isStacked && styles.fill]}>
-        <Text weight="semibold" tone={tone} numberOfLines={isStacked ? 3 : 2}>
+        <Text
+          testID="meeting-title"
+          weight="semibold"
+          tone={tone}
+          numberOfLines={isStacked ? 3 : 2}
+        >
           {title}
         </Text>
         {dateRange !== null && (
@@ -132,7 +137,7 @@ export function MeetingSummary({ entry, texts }: MeetingSummaryProps): ReactElem
 
 const styles = StyleSheet.create({
   summary: { flex: 1, minHeight: 64, paddingVertical: 10, paddingLeft: SPACING.lg },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   stripe: {
     position: 'absolute',
     top: SPACING.lg,

@@ -5,8 +5,8 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/react/shallow';
 
+import { isFirstSyncPending } from '../../domain/sync/is-first-sync-pending';
 import { summarizeSync } from '../../domain/sync/sync-policy';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -22,13 +22,10 @@ export function NoMeetings(): ReactElement {
   const { connect, isConnecting } = useConnectCalendar();
   const { syncNow, isSyncing } = useSyncNow();
   const getSyncErrorText = useSyncErrorText();
-  const { isConnected, isOnline, isFirstSyncPending, error } = useAppState(
-    useShallow(({ account, calendars, isOnline }) => {
-      const { lastSyncAtMs, error } = summarizeSync(calendars);
-      const isFirstSyncPending = lastSyncAtMs === null && calendars.some((row) => row.isEnabled);
-      return { isConnected: account !== null, isOnline, isFirstSyncPending, error };
-    }),
-  );
+  const isConnected = useAppState((state) => state.account !== null);
+  const isOnline = useAppState((state) => state.isOnline);
+  const calendars = useAppState((state) => state.calendars);
+  const { error } = summarizeSync(calendars);
   const addProps = { label: t('home.addMeeting'), onPress: () => router.push('/meeting/new') };
   const syncProps = { isLoading: isSyncing, onPress: () => void syncNow() };
   const connectButton = (
@@ -51,7 +48,7 @@ export function NoMeetings(): ReactElement {
       </EmptyState>
     );
   }
-  if (!isFirstSyncPending) {
+  if (!isFirstSyncPending(calendars)) {
     return (
       <EmptyState
         icon={CalendarCheck}

@@ -8,7 +8,7 @@ import { useRunWrite } from '../app-state/use-run-write';
 import { useServices } from '../app-state/use-services';
 
 interface Pause {
-  /** "Back on today at 10:30"; null unless alarms are paused. */
+  /** "Resumes today at 10:30"; null unless alarms are paused. */
   resumeText: string | null;
   startPause: (length: PauseLength) => void;
   endPause: () => void;

@@ -10,8 +10,8 @@ export const home: Section<'de', 'home'> = {
     notConnected: 'Kein Kalender verbunden',
     syncing: 'Wird synchronisiert …',
     never: 'Noch nicht synchronisiert',
-    synced: 'Synchronisiert {{ago}}',
-    failed: 'Sync-Fehler · aktualisiert {{ago}}',
+    synced: 'Synchronisiert: {{ago}}',
+    failed: 'Sync-Fehler · Stand: {{ago}}',
     offline: 'Offline, zuletzt synchronisiert {{when}}',
     offlineNeverSynced: 'Offline. Dein Kalender wird synchronisiert, sobald du wieder online bist.',
   },
@@ -62,7 +62,8 @@ export const home: Section<'de', 'home'> = {
     syncNow: 'Jetzt synchronisieren',
     syncFailed: 'Termine konnten nicht geladen werden',
     offline: 'Warten auf Verbindung',
-    offlineMessage: 'Termine, die du selbst einträgst, klingeln auch offline.',
+    offlineMessage:
+      'Dein Kalender lädt, sobald du online bist. Eigene Termine klingeln auch offline.',
   },
   noResult: {
     title: 'Keine Termine gefunden',

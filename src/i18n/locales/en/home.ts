@@ -27,7 +27,7 @@ export const home = {
     noAlarm: 'No upcoming alarm',
     noAlarmMessage: 'None of the meetings below is set to ring.',
     allOff: 'All alarms are off',
-    allOffMessage: 'Nothing will ring until you turn them back on.',
+    allOffMessage: 'Nothing rings until you turn them on.',
     turnOn: 'Turn alarms on',
   },
   search: {
@@ -60,7 +60,8 @@ export const home = {
     syncNow: 'Sync now',
     syncFailed: 'Couldn’t load your meetings',
     offline: 'Waiting for a connection',
-    offlineMessage: 'Meetings that you add yourself ring without one.',
+    offlineMessage:
+      'Your calendar will load once you’re online. Meetings you add ring even offline.',
   },
   noResult: {
     title: 'No meetings found',

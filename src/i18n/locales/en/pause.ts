@@ -2,7 +2,7 @@ export const pause = {
   title: 'Pause alarms',
   explanation: 'They come back on by themselves',
   paused: 'Alarms are paused',
-  resumesAt: 'Back on {{when}}',
+  resumesAt: 'Resumes {{when}}',
   resume: 'Resume now',
   forHour: 'For an hour',
   untilTomorrow: 'Until tomorrow',

@@ -61,7 +61,8 @@ export const home: Section<'es', 'home'> = {
     syncNow: 'Sincronizar ahora',
     syncFailed: 'No se pudieron cargar tus reuniones',
     offline: 'Esperando conexión',
-    offlineMessage: 'Las reuniones que añadas tú suenan sin conexión.',
+    offlineMessage:
+      'Tu calendario se cargará al conectarte. Las reuniones que añadas suenan sin conexión.',
   },
   noResult: {
     title: 'No se encontraron reuniones',

@@ -62,7 +62,8 @@ export const home: Section<'fr', 'home'> = {
     syncNow: 'Synchroniser',
     syncFailed: 'Impossible de charger vos réunions',
     offline: 'En attente de connexion',
-    offlineMessage: 'Les réunions que vous ajoutez sonnent même hors ligne.',
+    offlineMessage:
+      'Votre agenda se chargera une fois en ligne. Les réunions que vous ajoutez sonnent même hors ligne.',
   },
   noResult: {
     title: 'Aucune réunion trouvée',

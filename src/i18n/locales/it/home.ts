@@ -62,7 +62,8 @@ export const home: Section<'it', 'home'> = {
     syncNow: 'Sincronizza ora',
     syncFailed: 'Impossibile caricare le riunioni',
     offline: 'In attesa di connessione',
-    offlineMessage: 'Le riunioni che aggiungi tu suonano anche offline.',
+    offlineMessage:
+      'Il calendario si caricherà quando torni online. Le riunioni che aggiungi suonano anche offline.',
   },
   noResult: {
     title: 'Nessuna riunione trovata',

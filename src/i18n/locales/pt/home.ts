@@ -62,7 +62,8 @@ export const home: Section<'pt', 'home'> = {
     syncNow: 'Sincronizar agora',
     syncFailed: 'Não foi possível carregar suas reuniões',
     offline: 'Aguardando conexão',
-    offlineMessage: 'As reuniões que você adiciona tocam mesmo sem conexão.',
+    offlineMessage:
+      'Sua agenda carrega quando a conexão voltar. As reuniões que você adiciona tocam mesmo sem conexão.',
   },
   noResult: {
     title: 'Nenhuma reunião encontrada',

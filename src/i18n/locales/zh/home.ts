@@ -60,7 +60,7 @@ export const home: Section<'zh', 'home'> = {
     syncNow: '立即同步',
     syncFailed: '无法加载会议',
     offline: '正在等待网络连接',
-    offlineMessage: '手动添加的会议无需联网也会响铃。',
+    offlineMessage: '联网后将加载日历。手动添加的会议无需联网也会响铃。',
   },
   noResult: {
     title: '未找到会议',
