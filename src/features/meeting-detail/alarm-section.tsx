@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getAlarmStatus } from '../../domain/alarms/get-alarm-status';
 import { getAlarmTimeline } from '../../domain/alarms/get-alarm-timeline';
 import type { Meeting } from '../../domain/meeting';
-import { Group } from '../../ui/group';
-import { ListRow } from '../../ui/list-row';
+import { EmptyState } from '../../ui/empty-state';
 import { useAppState } from '../app-state/use-app-state';
 import { AlarmBanner } from './alarm-banner';
 import { AlarmSettings } from './alarm-settings';
@@ -18,14 +17,11 @@ export function AlarmSection({ meeting }: { meeting: Meeting }): ReactElement {
   const inputs = useAppState((state) => state);
   if (meeting.allDay) {
     return (
-      <Group footer={t('meeting.readOnly')}>
-        <ListRow
-          icon={BellOff}
-          iconTone="neutral"
-          title={t('meeting.allDay.title')}
-          explanation={t('meeting.allDay.message')}
-        />
-      </Group>
+      <EmptyState
+        icon={BellOff}
+        title={t('meeting.allDay.title')}
+        message={t('meeting.allDay.message')}
+      />
     );
   }
   const status = getAlarmStatus(meeting, inputs);

@@ -43,10 +43,9 @@ export function AlarmSettings({ meeting, inputs }: AlarmSettingsProps): ReactEle
   const isSynced = meeting.source === 'google';
   const scope = isRecurring ? selectedScope : 'meeting';
   const { alarmEnabled, offsetMin, snoozeCount } = getScopeChoices(meeting, scope, inputs);
-  const overridden = [alarmEnabled, offsetMin, snoozeCount].filter(
-    ({ override }) => override !== null,
-  );
-  const resetsToSeries = overridden.some(({ inherited }) => inherited.source === 'series');
+  const choices = [alarmEnabled, offsetMin, snoozeCount];
+  const hasOverride = choices.some(({ override }) => override !== null);
+  const resetsToSeries = choices.some(({ inherited }) => inherited.source === 'series');
 
   const formatSwitch = (isOn: boolean): string => t(isOn ? 'shared.on' : 'shared.off');
   const formatCount = (count: number): string =>
@@ -99,7 +98,7 @@ export function AlarmSettings({ meeting, inputs }: AlarmSettingsProps): ReactEle
           value={snoozeTexts.value}
           onPress={() => setOpenSheet('snoozeCount')}
         />
-        {isSynced && overridden.length > 0 && (
+        {isSynced && hasOverride && (
           <ListRow
             icon={RotateCcw}
             title={t(`meeting.settings.${resetsToSeries ? 'resetToSeries' : 'resetToDefaults'}`)}

@@ -12,12 +12,13 @@ import { SPACING } from '../../ui/theme/metrics';
 import { useJoinLabel } from '../join/use-join-label';
 import { useJoinMeeting } from '../join/use-join-meeting';
 
-export function JoinSection({ meeting }: { meeting: Meeting }): ReactElement {
+export function JoinSection({ meeting }: { meeting: Meeting }): ReactElement | null {
   const { t } = useTranslation();
   const getJoinLabel = useJoinLabel();
   const joinMeeting = useJoinMeeting();
   const { joinUrl } = meeting;
   if (joinUrl === null) {
+    if (meeting.allDay) return null;
     return (
       <View style={styles.noLink}>
         <Icon icon={VideoOff} size={16} tone="textMuted" />
@@ -30,7 +31,7 @@ export function JoinSection({ meeting }: { meeting: Meeting }): ReactElement {
   return (
     <View style={styles.section}>
       <Button label={getJoinLabel(joinUrl)} icon={Video} onPress={() => joinMeeting(meeting)} />
-      <Text variant="caption" tone="textMuted" align="center" numberOfLines={2} selectable>
+      <Text variant="caption" tone="textMuted" align="center" numberOfLines={1} selectable>
         {joinUrl.replace(/^https:\/\//, '')}
       </Text>
     </View>

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DAY_MS } from '../../domain/duration';
+import { getDayRange } from '../../domain/agenda/get-day-range';
 import { getLocalDay } from '../../domain/local-time';
 import type { Meeting } from '../../domain/meeting';
-import { getFirstDay, isInProgress } from '../../domain/meeting-time';
+import { isInProgress } from '../../domain/meeting-time';
 import { useFormatters } from '../../i18n/i18n-provider';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
@@ -17,6 +17,8 @@ import { useAppState } from '../app-state/use-app-state';
 
 /** A longer title would push the alarm off the screen at the full size. */
 const MAX_FULL_SIZE_TITLE_LENGTH = 48;
+/** A longer location gets its own line instead of wrapping after the time. */
+const MAX_INLINE_LOCATION_LENGTH = 12;
 
 function useTimeText(meeting: Meeting): string {
   const { t } = useTranslation();
@@ -24,18 +26,16 @@ function useTimeText(meeting: Meeting): string {
   const nowMs = useAppState((state) => state.nowMs);
   const timeZone = useAppState((state) => state.timeZone);
   const { startMs, endMs } = meeting;
-  const firstDay = getFirstDay(meeting, timeZone);
+  const { firstDay, lastDay } = getDayRange(meeting, timeZone);
   const formatDay = (day: number, time: string): string =>
     t('meeting.dayAndTime', { day: formatRelativeDay(day, nowMs), time });
 
   if (meeting.allDay) {
-    const lastDay = endMs === null ? firstDay : endMs / DAY_MS - 1;
     return lastDay > firstDay
       ? `${formatRelativeDay(firstDay, nowMs)} – ${formatDay(lastDay, t('meeting.allDay.label'))}`
       : formatDay(firstDay, t('meeting.allDay.label'));
   }
-  // A meeting that ends at midnight does not reach into the next day.
-  if (endMs === null || getLocalDay(endMs - 1, timeZone) <= firstDay) {
+  if (endMs === null || lastDay === firstDay) {
     return formatDay(firstDay, formatTimeRange(startMs, endMs));
   }
   return [startMs, endMs]
@@ -43,8 +43,8 @@ function useTimeText(meeting: Meeting): string {
     .join(' – ');
 }
 
-function joinParts(parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+function joinParts(parts: (string | false | null | undefined)[], separator = ' · '): string {
+  return parts.filter(Boolean).join(separator);
 }
 
 export function MeetingHeading({ meeting }: { meeting: Meeting }): ReactElement {
@@ -55,6 +55,7 @@ export function MeetingHeading({ meeting }: { meeting: Meeting }): ReactElement 
   const isNow = useAppState((state) => isInProgress(meeting, state.nowMs, state.timeZone));
   const timeText = useTimeText(meeting);
   const { source, seriesKey, title, location, joinUrl } = meeting;
+  const isLocationLong = (location?.length ?? 0) > MAX_INLINE_LOCATION_LENGTH;
   return (
     <View style={styles.heading}>
       <View style={styles.source}>
@@ -76,7 +77,7 @@ export function MeetingHeading({ meeting }: { meeting: Meeting }): ReactElement 
         {title || t('shared.untitledMeeting')}
       </Text>
       <Text tone="textMuted" selectable>
-        {joinParts([timeText, location !== joinUrl && location])}
+        {joinParts([timeText, location !== joinUrl && location], isLocationLong ? '\n' : undefined)}
       </Text>
     </View>
   );

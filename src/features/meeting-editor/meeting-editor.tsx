@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { OffsetInput } from '../../domain/editor/offset-input';
 import type { MeetingFormErrors } from '../../domain/editor/parse-meeting-form';
 import { parseLinkInput } from '../../domain/join-url/parse-link-input';
 import type { Meeting } from '../../domain/meeting';
@@ -52,6 +53,12 @@ export function MeetingEditor({ stored }: { stored: Meeting | null }): ReactElem
     if ('url' in link) form.setValue('link', link.url ?? '');
   }
 
+  function changeOffset(offset: OffsetInput): void {
+    // A preset unmounts the custom field, which then reports no blur.
+    if (typeof offset !== 'string') setFocusedSection(null);
+    form.setValue('offset', offset);
+  }
+
   const preview = <RingPreview values={values} stored={stored} />;
   return (
     <Screen
@@ -72,6 +79,7 @@ export function MeetingEditor({ stored }: { stored: Meeting | null }): ReactElem
         variant="heading"
         value={values.title}
         onChangeText={(title) => form.setValue('title', title)}
+        onFocus={() => setFocusedSection(null)}
         error={titleError && t(titleError)}
         autoFocus={stored === null}
         autoCapitalize="sentences"
@@ -110,7 +118,7 @@ export function MeetingEditor({ stored }: { stored: Meeting | null }): ReactElem
             <View style={styles.offset}>
               <OffsetField
                 input={values.offset}
-                onChange={(offset) => form.setValue('offset', offset)}
+                onChange={changeOffset}
                 onFocus={() => setFocusedSection('offset')}
                 onBlur={() => setFocusedSection(null)}
                 defaultOffsetMin={defaultOffsetMin}

@@ -26,14 +26,15 @@ interface RingPreviewProps {
 }
 
 /** Says when the meeting would ring if it were saved now. */
-export function RingPreview({ values, stored }: RingPreviewProps): ReactElement | null {
+export function RingPreview({ values, stored }: RingPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const getStatusText = useAlarmStatusText();
   const inputs = useAppState((state) => state);
   const { nowMs, timeZone } = inputs;
   const { alarmFields } = parseMeetingForm(values, { stored, nowMs, timeZone });
-  if (alarmFields === null) return null;
+  // The empty line keeps its height, so that the form does not move while a field is invalid.
+  if (alarmFields === null) return <View style={styles.line} />;
 
   const fields = { ...alarmFields, title: values.title, endMs: null, joinUrl: null };
   const meeting =
@@ -78,6 +79,12 @@ function PreviewLine({ icon, tone, text }: PreviewLineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  line: {
+    minHeight: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
   text: { flexShrink: 1 },
 });

@@ -58,7 +58,8 @@ export function OffsetField({
   options.push({ value: 'custom', label: t('editor.offset.custom') });
   if (defaultOffsetMin !== undefined) {
     const label = defaultLabel ?? t('editor.offset.default');
-    const accessibilityLabel = `${label}, ${formatOffset(defaultOffsetMin, 'long')}`;
+    const value = formatOffset(defaultOffsetMin, 'long');
+    const accessibilityLabel = defaultLabel ?? t('editor.offset.defaultWithValue', { value });
     options.unshift({ value: null, label, accessibilityLabel });
   }
 

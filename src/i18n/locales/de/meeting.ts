@@ -26,7 +26,7 @@ export const meeting: Section<'de', 'meeting'> = {
     action: 'Prüfen',
   },
   allAlarmsOff: {
-    message: 'Alle Alarme sind aus.',
+    message: 'Kein Termin klingelt, bis du die Alarme wieder einschaltest.',
     action: 'Einschalten',
   },
   followUp: {
@@ -48,7 +48,7 @@ export const meeting: Section<'de', 'meeting'> = {
     series: 'Serie',
     seriesWithValue: 'Serie, {{value}}',
     setForMeeting: 'Nur dieser Termin',
-    setForSeries: 'Für die ganze Serie festgelegt',
+    setForSeries: 'Für die ganze Serie',
     meetingDiffers: 'Dieser Termin: {{value}}',
     resetToSeries: 'Einstellungen der Serie verwenden',
     resetToDefaults: 'Meine Standardwerte verwenden',

@@ -24,7 +24,7 @@ export const meeting = {
     action: 'Check',
   },
   allAlarmsOff: {
-    message: 'All alarms are off.',
+    message: 'No meeting rings until you turn alarms back on.',
     action: 'Turn on',
   },
   followUp: {

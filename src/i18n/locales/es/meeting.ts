@@ -26,7 +26,7 @@ export const meeting: Section<'es', 'meeting'> = {
     action: 'Revisar',
   },
   allAlarmsOff: {
-    message: 'Todas las alarmas están desactivadas.',
+    message: 'Ninguna reunión sonará hasta que vuelvas a activar las alarmas.',
     action: 'Activar',
   },
   followUp: {

@@ -26,7 +26,7 @@ export const meeting: Section<'fr', 'meeting'> = {
     action: 'Vérifier',
   },
   allAlarmsOff: {
-    message: 'Toutes les alarmes sont désactivées.',
+    message: 'Aucune réunion ne sonnera tant que les alarmes sont désactivées.',
     action: 'Activer',
   },
   followUp: {

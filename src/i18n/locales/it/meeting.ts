@@ -26,7 +26,7 @@ export const meeting: Section<'it', 'meeting'> = {
     action: 'Controlla',
   },
   allAlarmsOff: {
-    message: 'Tutte le sveglie sono spente.',
+    message: 'Nessuna riunione suona finché non riattivi le sveglie.',
     action: 'Attiva',
   },
   followUp: {

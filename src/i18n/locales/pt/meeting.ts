@@ -26,7 +26,7 @@ export const meeting: Section<'pt', 'meeting'> = {
     action: 'Verificar',
   },
   allAlarmsOff: {
-    message: 'Todos os alarmes estão desativados.',
+    message: 'Nenhuma reunião toca até você reativar os alarmes.',
     action: 'Ativar',
   },
   followUp: {

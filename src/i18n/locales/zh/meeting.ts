@@ -26,7 +26,7 @@ export const meeting: Section<'zh', 'meeting'> = {
     action: '检查',
   },
   allAlarmsOff: {
-    message: '所有闹钟已关闭。',
+    message: '重新开启闹钟前，所有会议都不会响铃。',
     action: '开启',
   },
   followUp: {
