@@ -26,6 +26,9 @@ const SIZES = {
   ring: { minHeight: 64, paddingHorizontal: SPACING.lg, iconSize: 22, textVariant: 'button' },
 } as const;
 
+/** Makes a `detail` wrap as a whole. */
+const NO_BREAK_SPACE = '\u00A0';
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -83,7 +86,11 @@ export function Button({
       >
         {label}
         {detail !== undefined && (
-          <Text variant={textVariant} weight="regular" tone={foreground}>{` · ${detail}`}</Text>
+          <Text
+            variant={textVariant}
+            weight="regular"
+            tone={foreground}
+          >{` · ${detail.replaceAll(' ', NO_BREAK_SPACE)}`}</Text>
         )}
       </Text>
     </PressableBase>

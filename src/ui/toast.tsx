@@ -32,6 +32,10 @@ export function showToast(request: ToastRequest): void {
   AccessibilityInfo.announceForAccessibility(request.message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function renderToast({ props, isVisible }: ToastConfigParams<ToastRequest>): ReactElement {
   const { type, message, action } = props;
   function runAction(): void {

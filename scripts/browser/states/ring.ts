@@ -108,11 +108,7 @@ export const RING_STATES: ScreenState[] = [
     {
       steps: async ({ run, press, t }) => {
         await run(({ phone }) => void phone.sqlite.run('PRAGMA query_only = ON'));
-        await press(
-          t('ring.snooze.until', { time: '10:00' }) +
-            ', ' +
-            t('ring.snooze.remaining', { count: 3 }),
-        );
+        await press(new RegExp(`^${t('ring.snooze.until', { time: '10:00' })}`));
       },
       expectedErrors: [/reconcileAlarms failed/],
     },

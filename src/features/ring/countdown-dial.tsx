@@ -53,7 +53,7 @@ export function CountdownDial({ ringingMeeting, texts, nowMs }: CountdownDialPro
           <ProgressRing
             size={diameter}
             fraction={countdown?.phase === 'upcoming' ? countdown.remainingFraction : 1}
-            color={colors[statusTone]}
+            color={countdown?.phase === 'started' ? colors.ringOverdue : colors.accent}
           >
             <CountdownFigure countdown={countdown} isSmall={diameter < MIN_LARGE_DIAMETER} />
           </ProgressRing>

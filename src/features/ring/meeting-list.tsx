@@ -12,6 +12,7 @@ import { Text } from '../../ui/text';
 import { RADII, SPACING } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/theme-provider';
 import { useJoinLabel } from '../join/use-join-label';
+import { ControlFontScale } from './control-font-scale';
 import { LocationLine } from './location-line';
 import { useRingTexts } from './use-ring-texts';
 
@@ -55,13 +56,15 @@ function MeetingCard(props: CardOptions & { ringingMeeting: RingingMeeting }): R
         {!meeting?.joinUrl && location ? <LocationLine location={location} /> : null}
       </View>
       {meeting?.joinUrl ? (
-        <Button
-          size={isDense ? 'small' : 'large'}
-          icon={Video}
-          label={isDense ? t('shared.join') : getJoinLabel(meeting.joinUrl)}
-          accessibilityLabel={`${getJoinLabel(meeting.joinUrl)}, ${title}`}
-          onPress={() => onJoin(meeting)}
-        />
+        <ControlFontScale>
+          <Button
+            size={isDense ? 'small' : 'large'}
+            icon={Video}
+            label={isDense ? t('shared.join') : getJoinLabel(meeting.joinUrl)}
+            accessibilityLabel={`${getJoinLabel(meeting.joinUrl)}, ${title}`}
+            onPress={() => onJoin(meeting)}
+          />
+        </ControlFontScale>
       ) : null}
     </View>
   );

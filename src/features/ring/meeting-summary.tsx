@@ -32,7 +32,8 @@ function getTitleVariant({ length }: string, isCompact: boolean): TextVariant {
 export function MeetingSummary(props: MeetingSummaryProps): ReactElement {
   const { ringingMeeting, nowMs, hasDial } = props;
   const isCompact = useIsCompactHeight();
-  const titleRoom = useIsLargeText() || isCompact ? 'reduced' : 'regular';
+  const isLargeText = useIsLargeText();
+  const titleRoom = isLargeText || isCompact ? 'reduced' : 'regular';
   const texts = useRingTexts(ringingMeeting, nowMs);
   const { title, status, statusTone, schedule, location } = texts;
   const hasLink = Boolean(ringingMeeting.meeting?.joinUrl);
@@ -54,7 +55,7 @@ export function MeetingSummary(props: MeetingSummaryProps): ReactElement {
           {title}
         </Text>
         <Text tone="textMuted" align="center" isTabular numberOfLines={2}>
-          {hasLink && location ? `${schedule} · ${location}` : schedule}
+          {hasLink && location ? [schedule, location].join(isLargeText ? '\n' : ' · ') : schedule}
         </Text>
         {!hasLink && location ? <LocationLine location={location} isCentered /> : null}
       </View>

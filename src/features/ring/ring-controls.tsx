@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { RingingMeeting } from '../../domain/alarms/get-ringing-meetings';
 import type { Settings } from '../../domain/settings';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { FontScaleContext, useFontScale } from '../../ui/theme/font-scale';
 import { useJoinLabel } from '../join/use-join-label';
+import { ControlFontScale } from './control-font-scale';
 import { DismissSlider } from './dismiss-slider';
 import { DismissSum } from './dismiss-sum';
 import { SnoozeButton } from './snooze-button';
@@ -15,8 +16,6 @@ import type { RingAnswers } from './use-ring-answers';
 
 const BUTTON_HEIGHT = 64;
 const COMPACT_SUM_BUTTON_HEIGHT = 52;
-/** The labels are large already. Beyond this they would wrap and push the meeting off the screen. */
-const MAX_FONT_SCALE = 1.4;
 
 interface RingControlsProps {
   ringingMeetings: readonly RingingMeeting[];
@@ -31,14 +30,14 @@ interface RingControlsProps {
 export function RingControls(props: RingControlsProps): ReactElement {
   const { ringingMeetings, alarmSetKey, dismissMode, nowMs, isCompact, answers } = props;
   const { t } = useTranslation();
-  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
   const getJoinLabel = useJoinLabel();
   // Each of several meetings has its Join in the list.
   const meeting = ringingMeetings.length === 1 ? ringingMeetings[0]?.meeting : null;
   const height = isCompact && dismissMode === 'sum' ? COMPACT_SUM_BUTTON_HEIGHT : BUTTON_HEIGHT;
   const dismiss = (): void => void answers.dismiss();
   return (
-    <FontScaleContext value={fontScale}>
+    <ControlFontScale>
+      {answers.hasFailed && <Banner tone="danger" message={t('ring.answerFailed')} />}
       {dismissMode === 'sum' && (
         <DismissSum key={alarmSetKey} isCompact={isCompact} onDismiss={dismiss} />
       )}
@@ -67,6 +66,6 @@ export function RingControls(props: RingControlsProps): ReactElement {
           onPress={dismiss}
         />
       )}
-    </FontScaleContext>
+    </ControlFontScale>
   );
 }

@@ -137,6 +137,16 @@ describe('dismissal', () => {
     expect(getRingingTitles(app)).toEqual([]);
   });
 
+  test('a dismissal that cannot be stored still stops the sound', async () => {
+    const app = await renderRinging({ settings: { dismissMode: 'tap' } });
+    app.phone.sqlite.run('PRAGMA query_only = ON');
+
+    await app.press('Dismiss');
+
+    expect(getRingingTitles(app)).toEqual([]);
+    expect(app.phone.logger.takeErrors()).not.toEqual([]);
+  });
+
   test('a snooze that cannot be stored is reported and keeps ringing', async () => {
     const app = await renderRinging();
     app.phone.sqlite.run('PRAGMA query_only = ON');

@@ -1,11 +1,11 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { RingingMeeting } from '../../domain/alarms/get-ringing-meetings';
 import type { Meeting } from '../../domain/meeting';
 import { dismissAlarms, snoozeAlarms } from '../../services/alarms/answer-alarms';
 import type { ServiceContext } from '../../services/service-context';
-import { showToast } from '../../ui/toast';
 import { useServices } from '../app-state/use-services';
 import { useJoinMeeting } from '../join/use-join-meeting';
 
@@ -16,6 +16,8 @@ const ANSWER_COOLDOWN_MS = 700;
 const cooldownStartsMs = new WeakMap<ServiceContext, number>();
 
 export interface RingAnswers {
+  /** True if the latest Dismiss or Snooze could not be stored. */
+  hasFailed: boolean;
   dismiss(): Promise<void>;
   snooze(): Promise<void>;
   join(meeting: Meeting): void;
@@ -44,6 +46,7 @@ export function useRingAnswers(
   const context = useServices();
   const { t } = useTranslation();
   const joinMeeting = useJoinMeeting();
+  const [hasFailed, setHasFailed] = useState(false);
   const listedMeetingIds = ringingMeetings.map(({ meetingId }) => meetingId);
 
   const previousKeyRef = useRef(alarmSetKey);
@@ -53,12 +56,14 @@ export function useRingAnswers(
   }, [context, alarmSetKey]);
 
   async function runAnswer(answerAlarms: typeof dismissAlarms): Promise<void> {
-    if (acceptAnswer(context) && !(await answerAlarms(context, listedMeetingIds))) {
-      showToast({ type: 'error', message: t('ring.answerFailed') });
-    }
+    if (!acceptAnswer(context)) return;
+    const isStored = await answerAlarms(context, listedMeetingIds);
+    setHasFailed(!isStored);
+    if (!isStored) AccessibilityInfo.announceForAccessibility(t('ring.answerFailed'));
   }
 
   return {
+    hasFailed,
     dismiss: () => runAnswer(dismissAlarms),
     snooze: () => runAnswer(snoozeAlarms),
     join(meeting) {

@@ -2,13 +2,17 @@ import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { logFailure } from '../../services/log-failure';
+import { hideToast } from '../../ui/toast';
 import { useServices } from '../app-state/use-services';
 
-/** Keeps the ring screen in front: of the keyboard, of Android's Back and of the native cover. */
+/** Keeps the ring screen in front of the keyboard, a toast and the native cover, and ignores Back. */
 export function useRingPresentation(alarmSetKey: string): void {
   const context = useServices();
 
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideToast();
+  }, []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;

@@ -22,6 +22,7 @@ const LIGHT_COLORS = {
   onCard: '#FFFFFF',
   onCardMuted: '#C5C8F7',
   ringGlow: '#DADCFC',
+  ringOverdue: '#C96A00',
   scrim: '#0C0D1880',
 };
 
@@ -50,6 +51,7 @@ const DARK_COLORS: Colors = {
   onCard: '#FFFFFF',
   onCardMuted: '#C5C8F7',
   ringGlow: '#2A2D80',
+  ringOverdue: '#FFCB75',
   scrim: '#000000B3',
 };
 
