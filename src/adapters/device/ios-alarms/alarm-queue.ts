@@ -119,19 +119,21 @@ export function advanceQueue(
     return { entry, ringStartMs };
   }
 
-  const alarms = queue.alarms.map(startIfDue);
-  for (const alarm of alarms.filter((candidate) => getRingEndMs(candidate) <= nowMs)) {
-    missedEntries.push(alarm.entry);
-    newEvents.push(
-      alarm.ringStartMs === null
-        ? createEvent(alarm.entry.alarmId, 'expired', alarm.entry.expiresAtMs)
-        : createEvent(
-            alarm.entry.alarmId,
-            'timedOut',
-            Math.max(getRingEndMs(alarm), alarm.ringStartMs),
-          ),
-    );
+  function endIfOverdue(alarm: QueuedAlarm): QueuedAlarm {
+    const { entry, ringStartMs } = alarm;
+    if (getRingEndMs(alarm) <= nowMs) {
+      missedEntries.push(entry);
+      newEvents.push(
+        ringStartMs === null
+          ? createEvent(entry.alarmId, 'expired', entry.expiresAtMs)
+          : createEvent(entry.alarmId, 'timedOut', Math.max(getRingEndMs(alarm), ringStartMs)),
+      );
+    }
+    return alarm;
   }
+
+  // The sort is stable, so at one instant an earlier entry ends before a later one starts.
+  const alarms = queue.alarms.map((alarm) => endIfOverdue(startIfDue(alarm)));
   newEvents.sort((first, second) => first.occurredAtMs - second.occurredAtMs);
   const events = [...queue.events, ...newEvents];
   return {
