@@ -65,6 +65,23 @@ test('holds the ring screen confirmation until the last ring ends', async () => 
   expect(scheduler.isRingScreenConfirmed).toBe(false);
 });
 
+test('does not extend the ring screen confirmation to an entry that starts later', async () => {
+  const laterEntry = { ...buildEntry('b'), fireAtMs: 1100 };
+  const { clock, scheduler } = await startRinging([buildEntry('a'), laterEntry]);
+  await scheduler.confirmRingScreenVisible();
+  await clock.advance(100);
+  await scheduler.stopAlarm('a');
+  expect(scheduler.getRingingEntries()).toEqual([laterEntry]);
+  expect(scheduler.isRingScreenConfirmed).toBe(false);
+});
+
+test('holds the ring screen confirmation while one confirmed entry rings', async () => {
+  const { scheduler } = await startRinging([buildEntry('a'), buildEntry('b')]);
+  await scheduler.confirmRingScreenVisible();
+  await scheduler.stopAlarm('a');
+  expect(scheduler.isRingScreenConfirmed).toBe(true);
+});
+
 test.each([
   { isLocked: false, allowsUnlock: false, expected: true },
   { isLocked: true, allowsUnlock: true, expected: true },

@@ -25,7 +25,7 @@ export class FakeAlarmScheduler implements AlarmScheduler {
   missedNotifications: MissedNotification[] = [];
   /** Counts each attempt to set or cancel an OS alarm. */
   osCallCount = 0;
-  /** Set by `confirmRingScreenVisible`, and cleared when the last ring ends. */
+  /** Set by `confirmRingScreenVisible`, and cleared when none of the entries that rang then rings. */
   isRingScreenConfirmed = false;
   isLocked = false;
   /** Whether the user unlocks the phone when `requestUnlock` asks. */
@@ -35,6 +35,7 @@ export class FakeAlarmScheduler implements AlarmScheduler {
 
   private queue = this.createQueue();
   private isPoweredOn = true;
+  private confirmedAlarmIds = new Set<string>();
   private hasUnreportedEvent = false;
   private reportedRingingJson = '[]';
   private cancelRingTimeout: (() => void) | null = null;
@@ -67,7 +68,8 @@ export class FakeAlarmScheduler implements AlarmScheduler {
   }
 
   async confirmRingScreenVisible(): Promise<void> {
-    this.isRingScreenConfirmed = this.getRingingEntries().length > 0;
+    this.confirmedAlarmIds = new Set(this.getRingingEntries().map((entry) => entry.alarmId));
+    this.isRingScreenConfirmed = this.confirmedAlarmIds.size > 0;
   }
 
   async requestUnlock(): Promise<boolean> {
@@ -196,7 +198,9 @@ export class FakeAlarmScheduler implements AlarmScheduler {
       ringEndMs === null ? null : this.startTimerAt(ringEndMs, () => this.endOverdueAlarms());
 
     const ringingEntries = this.getRingingEntries();
-    if (ringingEntries.length === 0) this.isRingScreenConfirmed = false;
+    this.isRingScreenConfirmed &&= ringingEntries.some((entry) =>
+      this.confirmedAlarmIds.has(entry.alarmId),
+    );
     const ringingJson = JSON.stringify(ringingEntries);
     if (ringingJson !== this.reportedRingingJson) {
       this.reportedRingingJson = ringingJson;
