@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NextAlarm } from '../../domain/agenda/build-agenda';
-import { DAY_MS, HOUR_MS } from '../../domain/duration';
+import { HOUR_MS } from '../../domain/duration';
 import { describeJoinUrl } from '../../domain/join-url/describe-join-url';
 import { getLocalDay } from '../../domain/local-time';
 import { useFormatters } from '../../i18n/i18n-provider';
@@ -20,6 +20,9 @@ import { useAppState } from '../app-state/use-app-state';
 import { Countdown } from './countdown';
 import { JoinButton } from './join-button';
 import { useIsNarrow } from './use-is-narrow';
+
+/** Beside the title, a longer label would break each line of the details in two. */
+const MAX_JOIN_LABEL_LENGTH = 6;
 
 /** Returns "Rings 09:55" and "Starts 10:00 · Google Meet". A day is named only where it changes. */
 function useDetails({ meeting, fireAtMs }: NextAlarm): [string, string] {
@@ -45,15 +48,12 @@ export function CountdownCard({ alarm }: { alarm: NextAlarm }): ReactElement {
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
   const hasHours = useAppState(({ nowMs }) => fireAtMs - nowMs >= HOUR_MS);
-  const hasDays = useAppState(({ nowMs }) => fireAtMs - nowMs >= DAY_MS);
+  const isJoinTooWide = isNarrow || (hasHours && t('shared.join').length > MAX_JOIN_LABEL_LENGTH);
   const isJoinBesideCountdown = !hasHours && !isLargeText;
+  const hasRoomForOneLine = !isNarrow && (isJoinBesideCountdown || meeting.joinUrl === null);
   const title = meeting.title || t('shared.untitledMeeting');
   const joinButton = (
-    <JoinButton
-      meeting={meeting}
-      variant="onCard"
-      isCompact={!isLargeText && (isNarrow || hasDays)}
-    />
+    <JoinButton meeting={meeting} variant="onCard" isCompact={!isLargeText && isJoinTooWide} />
   );
   return (
     <Card tone="nextAlarmCard" testID="next-alarm-card">
@@ -79,7 +79,7 @@ export function CountdownCard({ alarm }: { alarm: NextAlarm }): ReactElement {
             {title}
           </Text>
           <Text variant="label" tone="onCardMuted">
-            {details.join(isJoinBesideCountdown && !isNarrow ? ' · ' : '\n')}
+            {details.join(hasRoomForOneLine ? ' · ' : '\n')}
           </Text>
         </PressableBase>
         {!isJoinBesideCountdown && joinButton}
