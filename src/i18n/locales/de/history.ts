@@ -20,7 +20,7 @@ export const history: Section<'de', 'history'> = {
   },
   outcome: {
     dismissed: 'Beendet',
-    joined: 'Teilgenommen',
+    joined: 'Beigetreten',
     snoozed: 'Geschlummert',
     missed: 'Verpasst',
     cancelled: 'Abgebrochen',

@@ -19,7 +19,7 @@ export const history: Section<'it', 'history'> = {
   },
   outcome: {
     dismissed: 'Interrotta',
-    joined: 'Partecipato',
+    joined: 'Hai partecipato',
     snoozed: 'Posticipata',
     missed: 'Persa',
     cancelled: 'Annullata',

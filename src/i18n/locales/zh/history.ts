@@ -20,7 +20,7 @@ export const history: Section<'zh', 'history'> = {
   outcome: {
     dismissed: '已关闭',
     joined: '已加入',
-    snoozed: '已延后',
+    snoozed: '已推迟',
     missed: '已错过',
     cancelled: '已取消',
   },
