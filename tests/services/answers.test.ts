@@ -192,3 +192,29 @@ test('shows the ring screen until the OS has stopped the alarm', async () => {
   await day.snooze();
   expect(soundingCounts[0]).toBe(0);
 });
+
+describe('while the database refuses writes', () => {
+  async function startReadOnlyDay() {
+    const day = await startMeetingDay();
+    await day.advanceTo('09:49');
+    day.phone.sqlite.run('PRAGMA query_only = ON');
+    await day.advanceTo('09:50');
+    return day;
+  }
+
+  test('the ring screen opens', async () => {
+    const day = await startReadOnlyDay();
+    expect(isAnyAlarmRinging(day.getState())).toBe(true);
+    day.phone.logger.takeErrors();
+  });
+
+  test.each(['dismiss', 'join'])('%s ends the alarm for good', async (answer) => {
+    const day = await startReadOnlyDay();
+    await day[answer]();
+    expect(isAnyAlarmRinging(day.getState())).toBe(false);
+    day.phone.sqlite.run('PRAGMA query_only = OFF');
+    await day.restart();
+    expect(day.getStatus().phase).toEqual({ type: 'finished', outcome: 'dismissed' });
+    day.phone.logger.takeErrors();
+  });
+});

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isRinging } from '../../domain/alarms/alarm-instance';
 import type { Meeting } from '../../domain/meeting';
 import { joinMeeting } from '../../services/alarms/join-meeting';
 import type { ServiceContext } from '../../services/service-context';
@@ -36,8 +35,6 @@ export function useJoinMeeting(): JoinMeeting {
           const onPress = (): void => void copyLink(context, t, joinUrl);
           const action = { label: t('ring.link.copy'), onPress };
           showToast({ type: 'error', message: t('ring.link.openFailed'), action });
-        } else if (context.store.getState().alarmInstances.get(id)?.some(isRinging)) {
-          showToast({ type: 'error', message: t('ring.answerFailed') });
         }
       });
     },

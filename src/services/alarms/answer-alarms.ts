@@ -14,7 +14,7 @@ export async function stopRingingAlarms(
   }
 }
 
-/** Resolves to false if the dismissal could not be stored. */
+/** Resolves to false on a failure. */
 export async function dismissAlarms(
   context: ServiceContext,
   listedMeetingIds: readonly string[],

@@ -1,5 +1,6 @@
 import { isHttpUrl } from '../../domain/join-url/describe-join-url';
 import type { ServiceContext } from '../service-context';
+import { dismissAlarms } from './answer-alarms';
 import { reconcileAlarms } from './reconcile-alarms';
 
 /** `locked`: the user did not unlock the phone. `failed`: nothing could open the link. */
@@ -25,10 +26,12 @@ export async function joinMeeting(
   listedMeetingIds: readonly string[] = [],
 ): Promise<JoinResult> {
   // The request starts first: once the alarm stops, the app may no longer show over the lock screen.
-  const [isUnlocked] = await Promise.all([
+  const [isUnlocked, isStored] = await Promise.all([
     requestUnlock(context),
     reconcileAlarms(context, { type: 'join', meetingId, listedMeetingIds }),
   ]);
+  // The alarm must not ring into the call, so a Join that cannot be stored counts as a dismissal.
+  if (!isStored) await dismissAlarms(context, [meetingId, ...listedMeetingIds]);
   if (!isUnlocked) return 'locked';
   if (!isHttpUrl(joinUrl)) return 'failed';
   try {

@@ -21,11 +21,13 @@ const INSTANCE_LOOKBACK_MS = 2 * DAY_MS;
 interface CommittedPlan extends AlarmPlan {
   /** The alarms that were missed without the scheduler's knowledge. */
   overdueAlarms: AlarmInstance[];
+  /** False if the write failed. The events then stay in the scheduler's log and apply again. */
+  isStored: boolean;
 }
 
 /** Applies `events`, then `action`, and stores the resulting plan in one transaction. */
 function commitPlan(
-  { clock, database, store }: ServiceContext,
+  { clock, database, logger, store }: ServiceContext,
   events: AlarmEvent[],
   action?: AlarmAction,
 ): CommittedPlan {
@@ -39,9 +41,18 @@ function commitPlan(
     alarmInstances = indexByMeetingId(applyAlarmAction(action, { ...state, alarmInstances }));
   }
   const plan = planAlarms({ ...state, alarmInstances });
-  replaceAlarmInstances(database, stored, plan.instances);
+  const overdueAlarms = reported.filter((instance) => isOverdue(instance, nowMs));
   store.setState({ nowMs, timeZone });
-  return { ...plan, overdueAlarms: reported.filter((instance) => isOverdue(instance, nowMs)) };
+  try {
+    replaceAlarmInstances(database, stored, plan.instances);
+    return { ...plan, overdueAlarms, isStored: true };
+  } catch (error) {
+    // On a full disk the ring screen must still open and close. The scheduler logs rings and
+    // dismissals itself, but any other action exists only in the database and would be lost.
+    if (action !== undefined && action.type !== 'dismiss') throw error;
+    logger.logError('replaceAlarmInstances failed', error);
+    return { ...plan, overdueAlarms, isStored: false };
+  }
 }
 
 /** Hands the plan to the OS. Returns the instances with the refused ones flagged and stored. */
@@ -72,9 +83,11 @@ async function runReconcile(context: ServiceContext, action?: AlarmAction): Prom
     context.store.setState({
       alarmInstances: indexByMeetingId(instances),
       firstUnplannedAtMs: plan.firstUnplannedAtMs,
-      hasSchedulingError: instances.some((instance) => instance.hasSchedulingError),
+      hasSchedulingError:
+        !plan.isStored || instances.some((instance) => instance.hasSchedulingError),
     });
   }
+  if (!plan.isStored) return;
   if (events.length > 0) {
     await alarmScheduler.acknowledgeEvents(events.map(({ eventId }) => eventId));
   }
