@@ -8,7 +8,7 @@ export const alarmStatus: Section<'de', 'alarmStatus'> = {
   ringsAgain: 'Klingelt erneut {{atTime}}',
   outcome: {
     dismissed: 'Beendet',
-    joined: 'Beigetreten',
+    joined: 'Teilgenommen',
     missed: 'Verpasst',
     cancelled: 'Alarm abgebrochen',
   },

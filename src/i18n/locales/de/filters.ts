@@ -16,7 +16,7 @@ export const filters: Section<'de', 'filters'> = {
   },
   ringUnansweredAtNight: {
     label: 'Unbeantwortet, nachts',
-    explanation: '{{from}} – {{until}}. Jede fremde Einladung könnte dich wecken.',
+    explanation: '{{from}} – {{until}}. Wer dich einlädt, könnte dich wecken.',
   },
   ringDeclined: {
     label: 'Abgelehnt',

@@ -16,11 +16,11 @@ export const history: Section<'de', 'history'> = {
   kind: {
     snooze: 'Nach dem Schlummern',
     repeat: 'Wiederholung',
-    atStart: 'Erneut zum Beginn',
+    atStart: 'Erneut zu Beginn',
   },
   outcome: {
     dismissed: 'Beendet',
-    joined: 'Beigetreten',
+    joined: 'Teilgenommen',
     snoozed: 'Geschlummert',
     missed: 'Verpasst',
     cancelled: 'Abgebrochen',

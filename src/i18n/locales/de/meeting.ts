@@ -35,7 +35,7 @@ export const meeting: Section<'de', 'meeting'> = {
     repeat: 'Wiederholung',
     atStart: 'Erneut zu Beginn',
     cancel: 'Abbrechen: {{alarm}}',
-    cancelled: 'Dieser Alarm klingelt nicht mehr',
+    cancelled: 'Dieses Klingeln entfällt',
   },
   settings: {
     title: 'Alarm für diesen Termin',
@@ -44,8 +44,7 @@ export const meeting: Section<'de', 'meeting'> = {
     ring: 'Klingeln',
     snoozes: 'Schlummern',
     noSnoozes: 'Nie',
-    snoozeHelp: 'So oft kannst du bei diesem Alarm schlummern.',
-    series: 'Serie',
+    snoozeHelp: 'So oft kannst du diesen Alarm schlummern lassen.',
     seriesWithValue: 'Serie, {{value}}',
     setForMeeting: 'Nur dieser Termin',
     setForSeries: 'Für die ganze Serie',

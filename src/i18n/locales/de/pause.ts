@@ -4,7 +4,7 @@ export const pause: Section<'de', 'pause'> = {
   title: 'Alarme pausieren',
   explanation: 'Sie gehen von selbst wieder an',
   paused: 'Alarme sind pausiert',
-  resumesAt: 'Wieder aktiv {{when}}',
+  resumesAt: 'Wieder aktiv: {{when}}',
   resume: 'Jetzt fortsetzen',
   forHour: 'Für eine Stunde',
   untilTomorrow: 'Bis morgen',

@@ -23,7 +23,7 @@ export const readiness: Section<'de', 'readiness'> = {
   },
   permissions: {
     notifications: {
-      title: 'Mitteilungen',
+      title: 'Benachrichtigungen',
       explanation: 'Zeigt Alarme und meldet verpasste.',
     },
     alarmKit: {
@@ -75,25 +75,25 @@ export const readiness: Section<'de', 'readiness'> = {
   },
   problems: {
     notifications: {
-      title: 'Alarme dürfen nichts anzeigen',
-      explanation: 'Erlaube Mitteilungen, sonst bleibt ein Alarm eventuell unbemerkt.',
+      title: 'Benachrichtigungen sind blockiert',
+      explanation: 'Erlaube sie, sonst bleibt ein Alarm eventuell unbemerkt.',
     },
     notices: {
-      title: 'Mitteilungen sind aus',
+      title: 'Benachrichtigungen sind aus',
       explanation:
         'Alarme klingeln, aber du erfährst nichts von verpassten Alarmen oder Kalenderproblemen.',
     },
     alarmKit: {
-      title: 'Stummmodus kann Alarme stummschalten',
-      explanation: 'Bis du Alarme erlaubst, kommen sie als gewöhnliche Mitteilungen.',
+      title: 'Im Stummmodus können Alarme stumm bleiben',
+      explanation: 'Bis du Alarme erlaubst, kommen sie als gewöhnliche Benachrichtigungen.',
     },
     exactAlarms: {
       title: 'Alarme können sich verspäten',
       explanation: 'Erlaube „Wecker und Erinnerungen“, damit sie pünktlich klingeln.',
     },
     fullScreen: {
-      title: 'Alarme öffnen nicht im Vollbild',
-      explanation: 'Du bekommst nur eine Mitteilung, die leicht zu übersehen ist.',
+      title: 'Alarme erscheinen nicht im Vollbild',
+      explanation: 'Du bekommst nur eine Benachrichtigung, die leicht zu übersehen ist.',
     },
     doNotDisturb: {
       title: 'Kein Zugriff auf „Nicht stören“',
@@ -108,7 +108,7 @@ export const readiness: Section<'de', 'readiness'> = {
       explanation: 'Erlaube Alarme im aktuellen Modus oder schalte ihn aus.',
     },
     battery: {
-      title: 'Akkulimit kann Alarme verhindern',
+      title: 'Akkubeschränkung kann Alarme verhindern',
       explanation: 'Erlaube der App unter „Akku“ die Nutzung im Hintergrund.',
     },
     scheduling: {
@@ -118,7 +118,7 @@ export const readiness: Section<'de', 'readiness'> = {
     notificationFallback: {
       title: 'Im Stummmodus bleiben Alarme stumm',
       explanation:
-        'Vor iOS 26.1 kommen Alarme als Mitteilungen. Aktualisiere iOS oder lass den Stummmodus aus und erlaube dringliche Mitteilungen.',
+        'Vor iOS 26.1 kommen Alarme als Benachrichtigungen. Aktualisiere iOS oder lass den Stummmodus aus und erlaube „Dringliche Mitteilungen“.',
     },
     reconnect: {
       title: 'Kalender neu verbinden',
@@ -127,12 +127,13 @@ export const readiness: Section<'de', 'readiness'> = {
     },
     staleSync: {
       title: 'Kalender ist eventuell veraltet',
-      explanation: 'Neue und verschobene Termine klingeln erst nach dem Synchronisieren.',
+      explanation:
+        'Neue und verschobene Termine klingeln bis zur nächsten Synchronisierung eventuell nicht.',
     },
     shortHorizon: {
       title: 'Zu viele Alarme auf einmal',
       explanation:
-        'Sie reichen keinen ganzen Tag. Öffne die App öfter oder lass weniger Termine klingeln.',
+        'Sie sind für weniger als einen Tag gestellt. Öffne die App öfter oder lass weniger Termine klingeln.',
     },
     allAlarmsOff: {
       title: 'Alle Alarme sind aus',

@@ -7,7 +7,7 @@ export const ring: Section<'de', 'ring'> = {
     copied: 'Link kopiert',
     copyFailed: 'Link ließ sich nicht kopieren',
   },
-  answerFailed: 'Deine Antwort wurde nicht gespeichert. Versuch es noch einmal.',
+  answerFailed: 'Deine Antwort wurde nicht gespeichert. Versuche es erneut.',
   status: {
     upcoming: 'Beginnt in {{duration}}',
     starting: 'Beginnt jetzt',
@@ -31,7 +31,7 @@ export const ring: Section<'de', 'ring'> = {
     remaining_one: 'noch {{count}}×',
     remaining_other: 'noch {{count}}×',
     partial: '{{snoozedCount}} von {{meetingCount}} Terminen',
-    noneLeft: 'Kein Schlummern mehr übrig',
+    noneLeft: 'Schlummern nicht mehr möglich',
     tooLate: 'Zu spät zum Schlummern',
   },
   slide: 'Zum Beenden schieben',

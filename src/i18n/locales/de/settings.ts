@@ -57,7 +57,7 @@ export const settings: Section<'de', 'settings'> = {
     previewTone: '{{tone}} anhören',
     stop: 'Stopp',
     stopTone: '{{tone}} stoppen',
-    previewFailed: 'Die Hörprobe ließ sich nicht abspielen. Versuche es noch einmal.',
+    previewFailed: 'Die Hörprobe ließ sich nicht abspielen. Versuche es erneut.',
     volumeNote:
       'Hörproben nutzen die Medienlautstärke. Die echte Lautstärke hörst du beim Testalarm.',
     t1: {
@@ -94,7 +94,7 @@ export const settings: Section<'de', 'settings'> = {
   },
   ringAgain: {
     label: 'Zu Beginn erneut klingeln',
-    explanation: 'Wenn du vorher beendest, ohne beizutreten',
+    explanation: 'Außer du nimmst schon teil',
   },
   dismiss: {
     title: 'Schlummern und Beenden',
@@ -136,7 +136,7 @@ export const settings: Section<'de', 'settings'> = {
     title: 'Deine Daten',
     privacy:
       'Deine Termine bleiben auf diesem Handy. Die App liest deinen Kalender nur, sammelt nichts und gibt nichts weiter.',
-    removalFailed: 'Die Daten wurden nicht vollständig entfernt. Versuche es noch einmal.',
+    removalFailed: 'Die Daten wurden nicht vollständig entfernt. Versuche es erneut.',
   },
   deleteAll: {
     label: 'Alle Daten löschen',

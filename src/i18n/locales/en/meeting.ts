@@ -43,7 +43,6 @@ export const meeting = {
     snoozes: 'Snoozes',
     noSnoozes: 'None',
     snoozeHelp: 'How many times you can snooze this alarm.',
-    series: 'Series',
     seriesWithValue: 'Series, {{value}}',
     setForMeeting: 'This meeting only',
     setForSeries: 'Set for the whole series',

@@ -45,7 +45,7 @@ export const settings = {
   offset: {
     label: 'Ring',
     title: 'When to ring',
-    explanation: 'Applies to every meeting that has no time of its own.',
+    explanation: 'Applies to every meeting that has no ring time of its own.',
   },
   tone: {
     label: 'Tone',
@@ -89,7 +89,7 @@ export const settings = {
   },
   ringAgain: {
     label: 'Ring again at start',
-    explanation: 'If you dismiss early without joining',
+    explanation: 'Unless you’ve joined by then',
   },
   dismiss: {
     title: 'Snooze and dismiss',

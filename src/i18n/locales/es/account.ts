@@ -12,7 +12,7 @@ export const account: Section<'es', 'account'> = {
     notFound: 'Un calendario se eliminó o ya no se comparte contigo.',
     invalidResponse: 'No se pudo leer la respuesta de Google. Quizá tu wifi pida iniciar sesión.',
     tooManyEvents:
-      'Un calendario tiene más de 10 000 eventos próximos, demasiados para sincronizar.',
+      'Un calendario tiene más de 10 000 eventos próximos, demasiados para sincronizar.',
     apiDisabled: 'Google Calendar no está habilitado en esta versión de la app.',
     noCalendarService: 'Esta cuenta no tiene Google Calendar. Prueba con otra.',
     tokenStorage: 'El almacenamiento seguro del teléfono no está disponible. Inténtalo de nuevo.',

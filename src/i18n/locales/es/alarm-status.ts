@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const alarmStatus: Section<'es', 'alarmStatus'> = {
   refused: 'No se pudo programar la alarma',
   ringing: 'Sonando',
-  snoozedUntil: 'Pospuesta hasta {{time}}',
+  snoozedUntil: 'Pospuesta hasta las {{time}}',
   ringsAfterPause: 'Suena {{atTime}}, tras la pausa',
   ringsAgain: 'Vuelve a sonar {{atTime}}',
   outcome: {
@@ -16,7 +16,7 @@ export const alarmStatus: Section<'es', 'alarmStatus'> = {
     declined: 'Sin alarma: la rechazaste',
     focusTime: 'Sin alarma: tiempo de concentración',
     fromGmail: 'Sin alarma: añadida desde Gmail',
-    tentative: 'Sin alarma: respondiste «quizás»',
+    tentative: 'Sin alarma: respondiste «Quizás»',
     unanswered: 'Sin alarma: sin responder',
     unansweredAtNight: 'Sin alarma: sin responder y de noche',
     noJoinUrl: 'Sin alarma: no tiene enlace de vídeo',

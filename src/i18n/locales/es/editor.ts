@@ -2,7 +2,7 @@ import type { Section } from '../../section';
 
 export const editor: Section<'es', 'editor'> = {
   offset: {
-    label: 'Cuándo suena',
+    label: 'Cuándo sonar',
     default: 'Predeterminado',
     defaultWithValue: 'Predeterminado, {{value}}',
     atStart: 'Al empezar',
@@ -28,7 +28,7 @@ export const editor: Section<'es', 'editor'> = {
   date: 'Fecha',
   starts: 'Empieza',
   ends: 'Termina',
-  addEnd: 'Añadir hora',
+  addEnd: 'Añadir fin',
   removeEnd: 'Quitar hora de fin',
   endsNextDay: 'Termina al día siguiente',
   link: 'Enlace de vídeo (opcional)',
@@ -37,7 +37,7 @@ export const editor: Section<'es', 'editor'> = {
   alarmSwitch: 'Sonar para esta reunión',
   preview: {
     rings: 'Suena {{when}}',
-    tooSoon: 'Muy pronto: sonará en cuanto guardes',
+    tooSoon: 'Sin margen: sonará en cuanto guardes',
     allAlarmsOff: 'No sonará con todas las alarmas desactivadas',
   },
   discard: {

@@ -6,10 +6,10 @@ export const filters: Section<'es', 'filters'> = {
     'Las reuniones silenciadas siguen en tu lista. El interruptor de cada reunión siempre tiene prioridad.',
   invitations: 'Sonar con invitaciones',
   events: 'Sonar con otros eventos',
-  limit: 'Limitar más',
+  limit: 'Restringir',
   ringTentative: {
     label: 'Provisionales',
-    explanation: 'Respondiste «Quizá»',
+    explanation: 'Respondiste «Quizás»',
   },
   ringUnanswered: {
     label: 'Sin responder',

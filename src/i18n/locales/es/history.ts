@@ -10,7 +10,7 @@ export const history: Section<'es', 'history'> = {
   },
   planned: 'Prevista {{atTime}}',
   rang: 'Sonó {{atTime}}',
-  rangLate: 'Sonó {{atTime}}, {{duration}} tarde',
+  rangLate: 'Sonó {{atTime}}, con {{duration}} de retraso',
   didNotRing: 'No sonó',
   kind: {
     snooze: 'Tras posponerla',

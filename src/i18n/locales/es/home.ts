@@ -13,13 +13,13 @@ export const home: Section<'es', 'home'> = {
     synced: 'Sincronizado {{ago}}',
     failed: 'Error al sincronizar · actualizado {{ago}}',
     offline: 'Sin conexión, última sincronización {{when}}',
-    offlineNeverSynced: 'Sin conexión. Tu calendario se sincronizará cuando vuelva.',
+    offlineNeverSynced: 'Sin conexión. Tu calendario se sincronizará cuando vuelvas a tenerla.',
   },
   card: {
     nextAlarmIn: 'Próxima alarma en',
     snoozedFor: 'Pospuesta, vuelve a sonar en',
-    rings: 'Suena {{when}}',
-    starts: 'Empieza {{when}}',
+    rings: 'Alarma: {{when}}',
+    starts: 'Inicio: {{when}}',
     units: {
       days: 'd',
       hours: 'h',
@@ -44,7 +44,7 @@ export const home: Section<'es', 'home'> = {
   },
   row: {
     allDay: 'Todo el día',
-    tooSoon: 'Muy pronto',
+    tooSoon: 'Sin margen',
     now: 'Ahora',
     alarmSwitch: 'Alarma de {{title}}',
     source: {
@@ -55,7 +55,8 @@ export const home: Section<'es', 'home'> = {
   empty: {
     loading: 'Cargando tus reuniones',
     title: 'No hay reuniones próximas',
-    signedOutMessage: 'Conecta tu calendario y tus reuniones sonarán como alarmas. O añade una tú.',
+    signedOutMessage:
+      'Conecta tu calendario y tus reuniones sonarán como alarmas. O añade una a mano.',
     connectedMessage:
       'Disfruta de la calma. Las nuevas reuniones de tu calendario tendrán su alarma automáticamente.',
     syncNow: 'Sincronizar ahora',

@@ -20,7 +20,7 @@ export const meeting: Section<'es', 'meeting'> = {
     starts: 'Empieza',
     started: 'Empezó',
   },
-  tooSoon: 'Era muy pronto para sonar {{duration}} antes, así que sonó enseguida.',
+  tooSoon: 'No había margen para sonar {{duration}} antes, así que sonó de inmediato.',
   schedulingError: {
     message: 'Tu teléfono no aceptó esta alarma y puede que no suene.',
     action: 'Revisar',
@@ -45,7 +45,6 @@ export const meeting: Section<'es', 'meeting'> = {
     snoozes: 'Posponer',
     noSnoozes: 'Nunca',
     snoozeHelp: 'Cuántas veces puedes posponer esta alarma.',
-    series: 'Serie',
     seriesWithValue: 'Serie, {{value}}',
     setForMeeting: 'Solo esta reunión',
     setForSeries: 'Definido para toda la serie',

@@ -2,7 +2,7 @@ import type { Section } from '../../section';
 
 export const notifications: Section<'es', 'notifications'> = {
   alarmBody: 'Empieza {{when}}',
-  missedBody: 'Alarma perdida de la reunión que empieza {{when}}',
+  missedBody: 'Alarma perdida de la reunión prevista {{when}}',
   dismiss: 'Detener',
   open: 'Abrir',
   test: {
@@ -25,6 +25,6 @@ export const notifications: Section<'es', 'notifications'> = {
   },
   syncFailing: {
     title: 'El calendario no se sincroniza',
-    body: 'La sincronización falla desde hace un día y puede que las reuniones nuevas o movidas no suenen. Abre la app para revisarlo.',
+    body: 'La sincronización falla desde hace un día y puede que las reuniones nuevas o reprogramadas no suenen. Abre la app para revisarlo.',
   },
 };

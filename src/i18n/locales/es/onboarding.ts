@@ -10,7 +10,7 @@ export const onboarding: Section<'es', 'onboarding'> = {
   signIn: {
     title: 'No faltes a ninguna reunión',
     message:
-      'Tus reuniones suenan como un despertador, a pantalla completa y a un toque de la llamada.',
+      'Tus reuniones suenan como un despertador, a pantalla completa. Un toque y entras en la llamada.',
     readOnly: {
       title: 'Acceso de solo lectura',
       explanation: 'La app no puede cambiar tu calendario.',
@@ -22,14 +22,14 @@ export const onboarding: Section<'es', 'onboarding'> = {
     start: 'Iniciar sesión con Google',
     pending: 'Iniciando sesión…',
     skip: 'Omitir inicio de sesión',
-    connected: 'Conectado como {{email}}',
+    connected: 'Cuenta conectada: {{email}}',
   },
   permissions: {
     title: 'Deja que suene',
-    message: 'Deja que las alarmas te lleguen incluso con el teléfono bloqueado.',
+    message: 'Con estos permisos, las alarmas te llegan incluso con el teléfono bloqueado.',
   },
   offset: {
-    title: '¿Cuánto antes?',
+    title: '¿Con qué antelación?',
     message: 'Elige cuándo suenan las alarmas. Puedes cambiarlo en cada reunión.',
     example: 'Alarma para una reunión a las {{time}}',
     dayBefore: 'El día anterior',

@@ -28,7 +28,7 @@ export const readiness: Section<'es', 'readiness'> = {
     },
     alarmKit: {
       title: 'Alarmas',
-      explanation: 'Suena en silencio y en modos de concentración.',
+      explanation: 'Suena en modo Silencio y en modos de concentración.',
     },
     exactAlarms: {
       title: 'Alarmas exactas',
@@ -69,13 +69,13 @@ export const readiness: Section<'es', 'readiness'> = {
     noAlarms: 'Ninguna',
     lastAlarm: 'La última suena {{when}}.',
     footer:
-      'Las alarmas se programan hasta {{days}} días antes y suenan sin conexión. Las siguientes se añaden al acercarse.',
+      'Las alarmas se programan con hasta {{days}} días de antelación y suenan sin conexión. Las siguientes se añaden cuando se acerca su fecha.',
     lastSync: 'Última sincronización',
     neverSynced: 'Aún no',
   },
   problems: {
     notifications: {
-      title: 'Las alarmas no pueden avisarte',
+      title: 'Las notificaciones están bloqueadas',
       explanation: 'Permite las notificaciones o podrías perderte una alarma.',
     },
     notices: {
@@ -84,7 +84,7 @@ export const readiness: Section<'es', 'readiness'> = {
         'Las alarmas suenan, pero no sabrás si pierdes una o si falla la sincronización.',
     },
     alarmKit: {
-      title: 'El modo silencio puede callar las alarmas',
+      title: 'El modo Silencio puede silenciar las alarmas',
       explanation: 'Hasta que permitas las alarmas, llegarán como notificaciones normales.',
     },
     exactAlarms: {
@@ -116,9 +116,9 @@ export const readiness: Section<'es', 'readiness'> = {
       explanation: 'Tu teléfono las rechazó. Si sigue pasando, reinícialo.',
     },
     notificationFallback: {
-      title: 'El modo silencio calla las alarmas',
+      title: 'Las alarmas no suenan en modo Silencio',
       explanation:
-        'Antes de iOS 26.1, las alarmas llegan como notificaciones. Actualiza iOS, o quita el modo silencio y permite las notificaciones importantes.',
+        'Antes de iOS 26.1, las alarmas llegan como notificaciones. Actualiza iOS, o desactiva el modo Silencio y permite las notificaciones importantes.',
     },
     reconnect: {
       title: 'Vuelve a conectar el calendario',
@@ -126,7 +126,8 @@ export const readiness: Section<'es', 'readiness'> = {
     },
     staleSync: {
       title: 'El calendario puede estar desactualizado',
-      explanation: 'Las reuniones nuevas o movidas no sonarán hasta que se sincronice.',
+      explanation:
+        'Puede que las reuniones nuevas o reprogramadas no suenen hasta que se sincronice.',
     },
     shortHorizon: {
       title: 'Demasiadas alarmas a la vez',
@@ -141,7 +142,7 @@ export const readiness: Section<'es', 'readiness'> = {
     },
   },
   actions: {
-    fix: 'Arreglar',
+    fix: 'Resolver',
     details: 'Detalles',
     allow: 'Permitir',
     signIn: 'Iniciar sesión',

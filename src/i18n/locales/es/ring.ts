@@ -27,7 +27,7 @@ export const ring: Section<'es', 'ring'> = {
   meetingCount_other: '{{count}} reuniones',
   snooze: {
     for: 'Posponer {{duration}}',
-    until: 'Posponer hasta {{time}}',
+    until: 'Posponer hasta las {{time}}',
     remaining_one: 'queda {{count}}',
     remaining_other: 'quedan {{count}}',
     partial: '{{snoozedCount}} de {{meetingCount}} reuniones',
@@ -37,7 +37,7 @@ export const ring: Section<'es', 'ring'> = {
   slide: 'Desliza para detener',
   sum: {
     prompt: 'Resuelve para detener',
-    wrong: 'Casi. Prueba con esta.',
+    wrong: 'No es correcto. Prueba con esta.',
     question: '¿Cuánto es {{first}} más {{second}}?',
     answer: 'Tu respuesta: {{answer}}',
     delete: 'Borrar el último dígito',

@@ -15,7 +15,7 @@ export const settings: Section<'es', 'settings'> = {
     synced: 'Sincronizado {{when}}',
     never: 'Aún sin sincronizar',
     offline:
-      'No tienes conexión. Las alarmas siguen sonando y se sincronizará cuando vuelvas a tenerla.',
+      'No tienes conexión. Las alarmas siguen sonando y la sincronización se reanudará sola.',
     skipped_one:
       'No se pudo leer {{count}} evento y puede que no suene. Revísalo en Google Calendar.',
     skipped_other:
@@ -90,11 +90,11 @@ export const settings: Section<'es', 'settings'> = {
   },
   repeat: {
     label: 'Repetir hasta detenerla',
-    explanation: 'Si no, para al cabo de un minuto',
+    explanation: 'Si no, se detiene al cabo de un minuto',
   },
   ringAgain: {
     label: 'Volver a sonar al empezar',
-    explanation: 'Si la detienes antes sin unirte',
+    explanation: 'Salvo que ya te hayas unido',
   },
   dismiss: {
     title: 'Posponer y detener',

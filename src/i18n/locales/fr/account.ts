@@ -13,7 +13,7 @@ export const account: Section<'fr', 'account'> = {
     invalidResponse:
       'La réponse de Google est illisible. Votre Wi-Fi demande peut-être une identification.',
     tooManyEvents:
-      'Un agenda compte plus de 10 000 événements à venir, trop pour être synchronisé.',
+      'Un agenda compte plus de 10 000 événements à venir, trop pour être synchronisé.',
     apiDisabled: 'Google Agenda n’est pas activé pour cette version de l’app.',
     noCalendarService: 'Ce compte n’a pas Google Agenda. Essayez-en un autre.',
     tokenStorage: 'Le stockage sécurisé du téléphone est indisponible. Réessayez.',

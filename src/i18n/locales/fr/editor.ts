@@ -45,6 +45,6 @@ export const editor: Section<'fr', 'editor'> = {
     title: 'Abandonner les modifications ?',
     message: 'Votre saisie ne sera pas enregistrée.',
     confirm: 'Abandonner',
-    cancel: 'Continuer',
+    cancel: 'Continuer à modifier',
   },
 };

@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const filters: Section<'fr', 'filters'> = {
   title: 'Réunions qui sonnent',
   intro:
-    'Les réunions muettes restent dans votre liste. L’interrupteur de chaque réunion a toujours priorité.',
+    'Les réunions muettes restent dans votre liste. L’interrupteur de chaque réunion a toujours la priorité.',
   invitations: 'Sonner pour les invitations',
   events: 'Sonner pour les autres événements',
   limit: 'Restreindre',
@@ -32,11 +32,11 @@ export const filters: Section<'fr', 'filters'> = {
     explanation: 'Vols, hôtels et réservations',
   },
   requireJoinUrl: {
-    label: 'Seulement avec un lien visio',
+    label: 'Seulement avec un lien de visio',
     explanation: 'Les autres réunions restent muettes',
   },
   keywords: {
-    title: 'Rendre muet selon le titre',
+    title: 'Ne pas sonner selon le titre',
     label: 'Mots-clés',
     placeholder: 'déjeuner, facultatif',
     add: 'Ajouter le mot-clé',
@@ -53,7 +53,7 @@ export const filters: Section<'fr', 'filters'> = {
     title: 'Abandonner votre saisie ?',
     message: 'Elle n’a pas pu être ajoutée à vos mots-clés.',
     confirm: 'Abandonner',
-    cancel: 'Continuer',
+    cancel: 'Continuer à modifier',
   },
   summary: {
     silenced_one: '{{count}} réunion muette',

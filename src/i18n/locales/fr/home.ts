@@ -18,8 +18,8 @@ export const home: Section<'fr', 'home'> = {
   card: {
     nextAlarmIn: 'Prochaine alarme dans',
     snoozedFor: 'Reportée, sonne à nouveau dans',
-    rings: 'Sonne {{when}}',
-    starts: 'Commence {{when}}',
+    rings: 'Alarme : {{when}}',
+    starts: 'Début : {{when}}',
     units: {
       days: 'j',
       hours: 'h',

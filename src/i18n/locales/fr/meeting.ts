@@ -11,7 +11,7 @@ export const meeting: Section<'fr', 'meeting'> = {
   noLink: 'Pas de lien de visio',
   allDay: {
     label: 'toute la journée',
-    title: 'Pas d’alarme',
+    title: 'Sans alarme',
     message: 'Les événements sur toute la journée n’ont pas d’heure de début.',
   },
   timeline: {
@@ -26,12 +26,12 @@ export const meeting: Section<'fr', 'meeting'> = {
     action: 'Vérifier',
   },
   allAlarmsOff: {
-    message: 'Aucune réunion ne sonnera tant que les alarmes sont désactivées.',
+    message: 'Aucune réunion ne sonnera tant que les alarmes seront désactivées.',
     action: 'Activer',
   },
   followUp: {
     title: 'Sonneries à venir',
-    snooze: 'Rappel',
+    snooze: 'Report',
     repeat: 'Répétition',
     atStart: 'À nouveau au début',
     cancel: 'Annuler : {{alarm}}',
@@ -42,10 +42,9 @@ export const meeting: Section<'fr', 'meeting'> = {
     scopeTitle: 'Alarme pour',
     alarm: 'Alarme',
     ring: 'Sonner',
-    snoozes: 'Rappels',
+    snoozes: 'Reports',
     noSnoozes: 'Aucun',
     snoozeHelp: 'Nombre de fois où vous pouvez reporter cette alarme.',
-    series: 'Série',
     seriesWithValue: 'Série, {{value}}',
     setForMeeting: 'Cette réunion seulement',
     setForSeries: 'Défini pour toute la série',
@@ -59,14 +58,14 @@ export const meeting: Section<'fr', 'meeting'> = {
   },
   appliesTo: {
     meeting: 'S’applique uniquement à cette réunion.',
-    series: 'S’applique à toutes les réunions de la série, y compris à venir.',
+    series: 'S’applique à toutes les réunions de la série, y compris celles à venir.',
   },
   readOnly: 'Modifiez l’heure ou le titre dans Google Agenda.',
   edit: 'Modifier',
   delete: {
     action: 'Supprimer la réunion',
     title: 'Supprimer cette réunion ?',
-    message: '« {{title}} » et son alarme seront supprimés.',
+    message: 'La réunion « {{title}} » et son alarme seront supprimées.',
     confirm: 'Supprimer',
     done: 'Réunion supprimée',
   },

@@ -25,6 +25,6 @@ export const notifications: Section<'fr', 'notifications'> = {
   },
   syncFailing: {
     title: 'L’agenda ne se synchronise plus',
-    body: 'La synchronisation échoue depuis un jour : les réunions nouvelles ou déplacées risquent de ne pas sonner. Ouvrez l’app pour vérifier.',
+    body: 'La synchronisation échoue depuis un jour : les réunions nouvelles ou déplacées risquent de ne pas sonner. Ouvrez l’app pour vérifier.',
   },
 };

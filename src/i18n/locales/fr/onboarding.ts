@@ -8,8 +8,9 @@ export const onboarding: Section<'fr', 'onboarding'> = {
     startsIn: 'Commence dans {{duration}}',
   },
   signIn: {
-    title: 'Ne ratez plus une réunion',
-    message: 'Vos réunions sonnent comme un réveil, en plein écran et à un geste de l’appel.',
+    title: 'Ne ratez plus aucune réunion',
+    message:
+      'Vos réunions sonnent comme un réveil, en plein écran. Un geste suffit pour rejoindre l’appel.',
     readOnly: {
       title: 'Accès en lecture seule',
       explanation: 'L’app ne peut pas modifier votre agenda.',
@@ -20,7 +21,7 @@ export const onboarding: Section<'fr', 'onboarding'> = {
     },
     start: 'Se connecter avec Google',
     pending: 'Connexion…',
-    skip: 'Continuer sans connexion',
+    skip: 'Continuer sans compte',
     connected: 'Compte connecté : {{email}}',
   },
   permissions: {
@@ -32,7 +33,7 @@ export const onboarding: Section<'fr', 'onboarding'> = {
     message: 'Choisissez quand les alarmes sonnent. C’est modifiable pour chaque réunion.',
     example: 'Une réunion à {{time}} sonne à',
     dayBefore: 'La veille',
-    ringsAgain: 'Puis de nouveau à {{time}}',
+    ringsAgain: 'Puis à nouveau à {{time}}',
     finish: 'Commencer',
   },
 };

@@ -1,7 +1,7 @@
 import type { Section } from '../../section';
 
 export const pause: Section<'fr', 'pause'> = {
-  title: 'Suspendre les alarmes',
+  title: 'Mettre les alarmes en pause',
   explanation: 'Elles se réactivent toutes seules',
   paused: 'Alarmes en pause',
   resumesAt: 'Reprise {{when}}',
@@ -12,6 +12,6 @@ export const pause: Section<'fr', 'pause'> = {
   pickDate: 'Choisissez le jour de la reprise',
   footer:
     'Les réunions qui commencent pendant la pause ne sonneront pas. Les suivantes sonneront, même si l’app est fermée.',
-  confirm: 'Suspendre',
+  confirm: 'Mettre en pause',
   change: 'Modifier la pause',
 };

@@ -24,11 +24,11 @@ export const readiness: Section<'fr', 'readiness'> = {
   permissions: {
     notifications: {
       title: 'Notifications',
-      explanation: 'Affiche les alarmes et signale celles manquées.',
+      explanation: 'Affiche les alarmes et signale les alarmes manquées.',
     },
     alarmKit: {
       title: 'Alarmes',
-      explanation: 'Sonne en mode silencieux et en Concentration.',
+      explanation: 'Sonne même en mode silencieux ou Concentration.',
     },
     exactAlarms: {
       title: 'Alarmes exactes',
@@ -96,20 +96,20 @@ export const readiness: Section<'fr', 'readiness'> = {
       explanation: 'Vous ne recevez qu’une notification, facile à manquer.',
     },
     doNotDisturb: {
-      title: 'Pas d’accès à Ne pas déranger',
-      explanation: 'Une alarme peut rester muette en mode Ne pas déranger.',
+      title: 'Pas d’accès à « Ne pas déranger »',
+      explanation: 'Une alarme peut rester muette en mode « Ne pas déranger ».',
     },
     alarmVolume: {
       title: 'Le volume des alarmes est au minimum',
       explanation: 'Augmentez-le. Il est distinct de celui de la sonnerie et des médias.',
     },
     doNotDisturbMode: {
-      title: 'Ne pas déranger bloque les alarmes',
+      title: '« Ne pas déranger » bloque les alarmes',
       explanation: 'Autorisez les alarmes dans le mode actuel ou désactivez-le.',
     },
     battery: {
       title: 'La limite de batterie peut bloquer les alarmes',
-      explanation: 'Dans Batterie, autorisez l’app à fonctionner en arrière-plan.',
+      explanation: 'Dans « Batterie », autorisez l’app à fonctionner en arrière-plan.',
     },
     scheduling: {
       title: 'Des alarmes n’ont pas pu être programmées',
@@ -127,7 +127,8 @@ export const readiness: Section<'fr', 'readiness'> = {
     },
     staleSync: {
       title: 'L’agenda n’est peut-être pas à jour',
-      explanation: 'Les réunions nouvelles ou déplacées ne sonneront qu’après la synchronisation.',
+      explanation:
+        'Les réunions nouvelles ou déplacées risquent de ne pas sonner avant la prochaine synchronisation.',
     },
     shortHorizon: {
       title: 'Trop d’alarmes à la fois',
@@ -153,7 +154,7 @@ export const readiness: Section<'fr', 'readiness'> = {
     resume: 'Reprendre',
   },
   actionLabel: '{{action}} : {{subject}}',
-  accessFailed: 'Ouverture impossible. Modifiez-le dans les réglages du téléphone.',
+  accessFailed: 'Ouverture impossible. Passez par les réglages du téléphone.',
   retrySucceeded: 'Toutes les alarmes sont programmées',
   retryFailed: 'Nouvel échec. Redémarrez votre téléphone et réessayez.',
   test: {

@@ -10,7 +10,7 @@ export const ring: Section<'fr', 'ring'> = {
   answerFailed: 'Votre réponse n’a pas été enregistrée. Réessayez.',
   status: {
     upcoming: 'Commence dans {{duration}}',
-    starting: 'Ça commence',
+    starting: 'C’est l’heure',
     started: 'A commencé il y a {{duration}}',
   },
   dial: {
@@ -28,8 +28,8 @@ export const ring: Section<'fr', 'ring'> = {
   snooze: {
     for: 'Reporter de {{duration}}',
     until: 'Reporter à {{time}}',
-    remaining_one: 'encore {{count}}',
-    remaining_other: 'encore {{count}}',
+    remaining_one: 'encore {{count}} fois',
+    remaining_other: 'encore {{count}} fois',
     partial: '{{snoozedCount}} sur {{meetingCount}}',
     noneLeft: 'Plus de report possible',
     tooLate: 'Trop tard pour reporter',
@@ -37,7 +37,7 @@ export const ring: Section<'fr', 'ring'> = {
   slide: 'Glissez pour arrêter',
   sum: {
     prompt: 'Calculez pour arrêter',
-    wrong: 'Raté. Essayez celle-ci.',
+    wrong: 'Raté. Essayez ce calcul.',
     question: 'Combien font {{first}} plus {{second}} ?',
     answer: 'Votre réponse : {{answer}}',
     delete: 'Effacer le dernier chiffre',

@@ -57,7 +57,7 @@ export const settings: Section<'fr', 'settings'> = {
     previewTone: 'Écouter {{tone}}',
     stop: 'Arrêter',
     stopTone: 'Arrêter {{tone}}',
-    previewFailed: 'Impossible de lire l’extrait. Veuillez réessayer.',
+    previewFailed: 'Impossible de lire l’extrait. Réessayez.',
     volumeNote: 'Les extraits suivent le volume multimédia. L’alarme de test donne le volume réel.',
     t1: {
       name: 'Marimba',
@@ -93,7 +93,7 @@ export const settings: Section<'fr', 'settings'> = {
   },
   ringAgain: {
     label: 'Sonner à nouveau au début',
-    explanation: 'Si vous l’arrêtez avant, sans rejoindre',
+    explanation: 'Sauf si vous avez déjà rejoint la réunion',
   },
   dismiss: {
     title: 'Reporter et arrêter',
@@ -135,13 +135,13 @@ export const settings: Section<'fr', 'settings'> = {
     title: 'Vos données',
     privacy:
       'Vos réunions restent sur ce téléphone. L’app ne fait que lire votre agenda, sans rien collecter ni partager.',
-    removalFailed: 'La suppression n’a pas abouti. Veuillez réessayer.',
+    removalFailed: 'La suppression n’a pas abouti. Réessayez.',
   },
   deleteAll: {
     label: 'Supprimer toutes les données',
     title: 'Supprimer toutes les données ?',
     message:
-      'Toutes les réunions, alarmes et réglages de l’app seront définitivement effacés, et votre compte sera déconnecté. Votre Google Agenda reste intact.',
+      'Les réunions, les alarmes et les réglages de l’app seront tous définitivement effacés, et votre compte sera déconnecté. Votre Google Agenda reste intact.',
     confirm: 'Supprimer',
     done: 'Données supprimées',
   },

@@ -27,8 +27,8 @@ export const shared: Section<'fr', 'shared'> = {
     date: 'le {{date}} {{atTime}}',
   },
   duration: {
-    minutes: '{{count}} min',
-    hours: '{{count}} h',
+    minutes: '{{count}} min',
+    hours: '{{count}} h',
     days_one: '{{count}} jour',
     days_other: '{{count}} jours',
     minutesLong_one: '{{count}} minute',
@@ -42,8 +42,8 @@ export const shared: Section<'fr', 'shared'> = {
   },
   ago: {
     justNow: 'à l’instant',
-    minutes: 'il y a {{count}} min',
-    hours: 'il y a {{count}} h',
+    minutes: 'il y a {{count}} min',
+    hours: 'il y a {{count}} h',
     days_one: 'il y a {{count}} jour',
     days_other: 'il y a {{count}} jours',
   },

@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const alarmStatus: Section<'it', 'alarmStatus'> = {
   refused: 'Impossibile impostare la sveglia',
   ringing: 'Sta suonando',
-  snoozedUntil: 'Posticipata fino a {{time}}',
+  snoozedUntil: 'Posticipata alle {{time}}',
   ringsAfterPause: 'Suona {{atTime}}, dopo la pausa',
   ringsAgain: 'Suona di nuovo {{atTime}}',
   outcome: {
@@ -16,7 +16,7 @@ export const alarmStatus: Section<'it', 'alarmStatus'> = {
     declined: 'Senza sveglia: rifiutata',
     focusTime: 'Senza sveglia: momento di concentrazione',
     fromGmail: 'Senza sveglia: aggiunta da Gmail',
-    tentative: 'Senza sveglia: hai risposto “forse”',
+    tentative: 'Senza sveglia: hai risposto “Forse”',
     unanswered: 'Senza sveglia: nessuna risposta',
     unansweredAtNight: 'Senza sveglia: di notte, senza risposta',
     noJoinUrl: 'Senza sveglia: nessun link video',

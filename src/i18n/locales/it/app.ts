@@ -2,7 +2,7 @@ import type { Section } from '../../section';
 
 export const app: Section<'it', 'app'> = {
   writeFailed: 'Salvataggio non riuscito. Non è stato modificato nulla.',
-  stopAlarm: 'Ferma la sveglia',
+  stopAlarm: 'Interrompi la sveglia',
   database: {
     title: 'Impossibile aprire le tue riunioni',
     message:

@@ -2,7 +2,7 @@ import type { Section } from '../../section';
 
 export const editor: Section<'it', 'editor'> = {
   offset: {
-    label: 'Quando suona',
+    label: 'Quando suonare',
     default: 'Predefinito',
     defaultWithValue: 'Predefinito, {{value}}',
     atStart: 'All’inizio',
@@ -38,7 +38,7 @@ export const editor: Section<'it', 'editor'> = {
   preview: {
     rings: 'Suona {{when}}',
     tooSoon: 'Troppo vicina: suona appena salvi',
-    allAlarmsOff: 'Non suona finché tutte le sveglie sono spente',
+    allAlarmsOff: 'Non suona finché tutte le sveglie sono disattivate',
   },
   discard: {
     title: 'Scartare le modifiche?',

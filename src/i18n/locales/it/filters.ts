@@ -9,7 +9,7 @@ export const filters: Section<'it', 'filters'> = {
   limit: 'Restringi',
   ringTentative: {
     label: 'Provvisori',
-    explanation: 'Hai risposto «Forse»',
+    explanation: 'Hai risposto “Forse”',
   },
   ringUnanswered: {
     label: 'Senza risposta',
@@ -21,10 +21,10 @@ export const filters: Section<'it', 'filters'> = {
   },
   ringDeclined: {
     label: 'Rifiutati',
-    explanation: 'Hai risposto «No»',
+    explanation: 'Hai risposto “No”',
   },
   ringFocusTime: {
-    label: 'Tempo di concentrazione',
+    label: 'Momento di concentrazione',
     explanation: 'Tempo che hai riservato per te',
   },
   ringFromGmail: {

@@ -5,7 +5,7 @@ export const history: Section<'it', 'history'> = {
   subtitle: 'Sveglie degli ultimi {{dayCount}} giorni',
   empty: {
     title: 'Ancora nessuna sveglia',
-    message: 'Dopo che una sveglia avrà suonato, qui vedrai quando e come hai risposto.',
+    message: 'Quando una sveglia avrà suonato, qui vedrai a che ora e come hai risposto.',
     action: 'Verifica che le sveglie suonino',
   },
   planned: 'Prevista {{atTime}}',

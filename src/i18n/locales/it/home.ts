@@ -18,8 +18,8 @@ export const home: Section<'it', 'home'> = {
   card: {
     nextAlarmIn: 'Prossima sveglia tra',
     snoozedFor: 'Posticipata, suona di nuovo tra',
-    rings: 'Suona {{when}}',
-    starts: 'Inizia {{when}}',
+    rings: 'Sveglia: {{when}}',
+    starts: 'Inizio: {{when}}',
     units: {
       days: 'g',
       hours: 'h',

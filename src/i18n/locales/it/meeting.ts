@@ -11,7 +11,7 @@ export const meeting: Section<'it', 'meeting'> = {
   noLink: 'Nessun link video',
   allDay: {
     label: 'tutto il giorno',
-    title: 'Nessuna sveglia',
+    title: 'Senza sveglia',
     message: 'Gli eventi di tutto il giorno non hanno un’ora di inizio.',
   },
   timeline: {
@@ -45,7 +45,6 @@ export const meeting: Section<'it', 'meeting'> = {
     snoozes: 'Posticipi',
     noSnoozes: 'Nessuno',
     snoozeHelp: 'Quante volte puoi posticipare questa sveglia.',
-    series: 'Serie',
     seriesWithValue: 'Serie, {{value}}',
     setForMeeting: 'Solo questa riunione',
     setForSeries: 'Impostato per tutta la serie',
@@ -66,7 +65,7 @@ export const meeting: Section<'it', 'meeting'> = {
   delete: {
     action: 'Elimina riunione',
     title: 'Eliminare questa riunione?',
-    message: '“{{title}}” e la sua sveglia verranno eliminate.',
+    message: 'La riunione “{{title}}” e la sua sveglia verranno eliminate.',
     confirm: 'Elimina',
     done: 'Riunione eliminata',
   },

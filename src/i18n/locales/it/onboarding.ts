@@ -10,7 +10,7 @@ export const onboarding: Section<'it', 'onboarding'> = {
   signIn: {
     title: 'Mai più riunioni perse',
     message:
-      'Le tue riunioni suonano come una sveglia, a schermo intero e a un tocco dalla chiamata.',
+      'Le tue riunioni suonano come una sveglia, a schermo intero. Basta un tocco per partecipare.',
     readOnly: {
       title: 'Accesso in sola lettura',
       explanation: 'L’app non può modificare il calendario.',
@@ -22,14 +22,14 @@ export const onboarding: Section<'it', 'onboarding'> = {
     start: 'Accedi con Google',
     pending: 'Accesso in corso…',
     skip: 'Salta l’accesso',
-    connected: 'Collegato come {{email}}',
+    connected: 'Account collegato: {{email}}',
   },
   permissions: {
     title: 'Lasciala suonare',
-    message: 'Fai arrivare le sveglie anche quando il telefono è bloccato.',
+    message: 'Con queste autorizzazioni le sveglie arrivano anche a telefono bloccato.',
   },
   offset: {
-    title: 'Quanto prima?',
+    title: 'Con che anticipo?',
     message: 'Scegli quando suonano le sveglie. Puoi cambiarlo per ogni riunione.',
     example: 'Sveglia per una riunione alle {{time}}',
     dayBefore: 'Il giorno prima',

@@ -1,7 +1,7 @@
 import type { Section } from '../../section';
 
 export const pause: Section<'it', 'pause'> = {
-  title: 'Sospendi le sveglie',
+  title: 'Metti in pausa le sveglie',
   explanation: 'Si riattivano da sole',
   paused: 'Sveglie in pausa',
   resumesAt: 'Si riattivano {{when}}',
@@ -12,6 +12,6 @@ export const pause: Section<'it', 'pause'> = {
   pickDate: 'Scegli il giorno in cui tornano a suonare',
   footer:
     'Le riunioni che iniziano durante la pausa non suoneranno. Le successive sì, anche con l’app chiusa.',
-  confirm: 'Sospendi',
+  confirm: 'Metti in pausa',
   change: 'Modifica la pausa',
 };

@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const readiness: Section<'it', 'readiness'> = {
   title: 'Pronto a suonare',
   summary: {
-    allGranted: 'Permessi concessi',
+    allGranted: 'Tutto autorizzato',
     ready: 'È tutto pronto',
     readyExplanation: 'Niente qui blocca le tue sveglie.',
     warning: 'Quasi pronto',
@@ -12,13 +12,13 @@ export const readiness: Section<'it', 'readiness'> = {
     problemCount_other: '{{count}} cose da controllare',
   },
   groups: {
-    permissions: 'Permessi',
+    permissions: 'Autorizzazioni',
     phone: 'Telefono',
     schedule: 'Sveglie e calendario',
   },
   permissionStates: {
-    granted: 'Concesso',
-    denied: 'Negato',
+    granted: 'Concessa',
+    denied: 'Negata',
     notAsked: 'Da chiedere',
   },
   permissions: {
@@ -69,7 +69,7 @@ export const readiness: Section<'it', 'readiness'> = {
     noAlarms: 'Nessuna',
     lastAlarm: 'L’ultima suona {{when}}.',
     footer:
-      'Le sveglie sono impostate fino a {{days}} giorni prima e suonano anche offline. Le successive si aggiungono man mano.',
+      'Le sveglie sono impostate con un anticipo massimo di {{days}} giorni e suonano anche offline. Le successive si aggiungono man mano.',
     lastSync: 'Ultima sincronizzazione',
     neverSynced: 'Non ancora',
   },
@@ -84,7 +84,7 @@ export const readiness: Section<'it', 'readiness'> = {
         'Le sveglie suonano, ma non saprai di quelle perse o dei problemi di sincronizzazione.',
     },
     alarmKit: {
-      title: 'La modalità silenziosa può zittire le sveglie',
+      title: 'In modalità silenziosa le sveglie possono restare mute',
       explanation: 'Finché non consenti le sveglie, arrivano come normali notifiche.',
     },
     exactAlarms: {
@@ -93,7 +93,7 @@ export const readiness: Section<'it', 'readiness'> = {
     },
     fullScreen: {
       title: 'Le sveglie non si aprono a schermo intero',
-      explanation: 'Ricevi solo una notifica, facile da non vedere.',
+      explanation: 'Ricevi solo una notifica, che può sfuggirti.',
     },
     doNotDisturb: {
       title: 'Nessun accesso a Non disturbare',
@@ -116,7 +116,7 @@ export const readiness: Section<'it', 'readiness'> = {
       explanation: 'Il telefono le ha rifiutate. Se succede ancora, riavvialo.',
     },
     notificationFallback: {
-      title: 'La modalità silenziosa zittisce le sveglie',
+      title: 'In modalità silenziosa le sveglie restano mute',
       explanation:
         'Prima di iOS 26.1 le sveglie arrivano come notifiche. Aggiorna iOS, oppure disattiva la modalità silenziosa e consenti le notifiche urgenti.',
     },
@@ -126,7 +126,8 @@ export const readiness: Section<'it', 'readiness'> = {
     },
     staleSync: {
       title: 'Il calendario potrebbe non essere aggiornato',
-      explanation: 'Le riunioni nuove o spostate suoneranno solo dopo la sincronizzazione.',
+      explanation:
+        'Le riunioni nuove o spostate potrebbero non suonare fino alla prossima sincronizzazione.',
     },
     shortHorizon: {
       title: 'Troppe sveglie in una volta',
@@ -148,7 +149,7 @@ export const readiness: Section<'it', 'readiness'> = {
     syncNow: 'Sincronizza',
     chooseMeetings: 'Scegli le riunioni',
     turnOn: 'Attiva',
-    resume: 'Riprendi ora',
+    resume: 'Riattiva ora',
   },
   actionLabel: '{{action}}: {{subject}}',
   accessFailed: 'Impossibile aprire. Modificalo nelle impostazioni del telefono.',

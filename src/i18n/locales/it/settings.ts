@@ -41,7 +41,7 @@ export const settings: Section<'it', 'settings'> = {
     noneEnabled: 'Nessun calendario è attivo: suoneranno solo le riunioni che aggiungi tu.',
     signedOutTitle: 'Nessun calendario collegato',
     signedOutMessage: 'Collega Google Calendar per scegliere quali calendari suonano.',
-    connect: 'Collega calendario',
+    connect: 'Collega il calendario',
   },
   sound: {
     title: 'Suono',
@@ -89,12 +89,12 @@ export const settings: Section<'it', 'settings'> = {
     high: 'Forte',
   },
   repeat: {
-    label: 'Ripeti finché non la fermi',
+    label: 'Ripeti fino all’interruzione',
     explanation: 'Altrimenti smette dopo un minuto',
   },
   ringAgain: {
     label: 'Suona di nuovo all’inizio',
-    explanation: 'Se la fermi prima senza partecipare',
+    explanation: 'Se non stai già partecipando',
   },
   dismiss: {
     title: 'Posticipa e interrompi',
@@ -103,7 +103,7 @@ export const settings: Section<'it', 'settings'> = {
     slide: 'Scorri',
     sum: 'Calcola',
     systemStopNote:
-      'Su iPhone il pulsante Interrompi di sistema funziona sempre. Con «Calcola», la sveglia suona di nuovo dopo un minuto.',
+      'Su iPhone il pulsante Interrompi di sistema funziona sempre. Con “Calcola”, la sveglia suona di nuovo dopo un minuto.',
   },
   snooze: {
     length: 'Posticipa di',

@@ -16,8 +16,8 @@ export const account: Section<'pt', 'account'> = {
     noCalendarService: 'Esta conta não tem Google Agenda. Tente outra.',
     tokenStorage: 'O armazenamento seguro do celular está indisponível. Tente novamente.',
     unknown: 'Algo deu errado. Tente novamente.',
-    accessDenied: 'O acesso à agenda não foi permitido. Entre de novo e permita.',
-    noBrowser: 'É preciso um navegador para entrar. Instale um e tente novamente.',
+    accessDenied: 'O acesso à agenda não foi permitido. Faça login de novo e permita.',
+    noBrowser: 'É preciso um navegador para fazer login. Instale um e tente novamente.',
     misconfigured: 'O Google não aceita login desta versão do app.',
     notConfigured:
       'O login não está configurado nesta versão do app. Você pode adicionar reuniões manualmente.',

@@ -14,9 +14,9 @@ export const alarmStatus: Section<'pt', 'alarmStatus'> = {
   },
   silent: {
     declined: 'Sem alarme: você recusou',
-    focusTime: 'Sem alarme: hora de foco',
+    focusTime: 'Sem alarme: horário de foco',
     fromGmail: 'Sem alarme: veio do Gmail',
-    tentative: 'Sem alarme: você disse “talvez”',
+    tentative: 'Sem alarme: você respondeu “Talvez”',
     unanswered: 'Sem alarme: sem resposta',
     unansweredAtNight: 'Sem alarme: sem resposta, à noite',
     noJoinUrl: 'Sem alarme: sem link de vídeo',

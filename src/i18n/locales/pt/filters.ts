@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const filters: Section<'pt', 'filters'> = {
   title: 'Quais reuniões tocam',
   intro:
-    'As reuniões silenciadas continuam na lista. O botão de cada reunião sempre tem prioridade.',
+    'As reuniões silenciadas continuam na lista. A chave de cada reunião sempre tem prioridade.',
   invitations: 'Tocar para convites',
   events: 'Tocar para outros eventos',
   limit: 'Restringir',

@@ -13,13 +13,13 @@ export const home: Section<'pt', 'home'> = {
     synced: 'Sincronizado {{ago}}',
     failed: 'Falha ao sincronizar · atualizado {{ago}}',
     offline: 'Sem conexão, última sincronização {{when}}',
-    offlineNeverSynced: 'Sem conexão. Sua agenda será sincronizada quando ela voltar.',
+    offlineNeverSynced: 'Sem conexão. Sua agenda será sincronizada quando a conexão voltar.',
   },
   card: {
     nextAlarmIn: 'Próximo alarme em',
     snoozedFor: 'Adiado, toca de novo em',
-    rings: 'Toca {{when}}',
-    starts: 'Começa {{when}}',
+    rings: 'Alarme: {{when}}',
+    starts: 'Início: {{when}}',
     units: {
       days: 'd',
       hours: 'h',
@@ -56,7 +56,7 @@ export const home: Section<'pt', 'home'> = {
     loading: 'Carregando suas reuniões',
     title: 'Nenhuma reunião marcada',
     signedOutMessage:
-      'Conecte sua agenda e suas reuniões vão tocar como alarmes. Ou adicione uma você mesmo.',
+      'Conecte sua agenda e suas reuniões vão tocar como alarmes. Ou adicione uma manualmente.',
     connectedMessage:
       'Aproveite a calma. As novas reuniões da sua agenda ganham alarme automaticamente.',
     syncNow: 'Sincronizar agora',

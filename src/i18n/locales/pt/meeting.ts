@@ -12,7 +12,7 @@ export const meeting: Section<'pt', 'meeting'> = {
   allDay: {
     label: 'o dia todo',
     title: 'Sem alarme',
-    message: 'Eventos de dia inteiro não têm horário de início.',
+    message: 'Eventos que duram o dia todo não têm horário de início.',
   },
   timeline: {
     rings: 'Toca',
@@ -20,7 +20,7 @@ export const meeting: Section<'pt', 'meeting'> = {
     starts: 'Começa',
     started: 'Começou',
   },
-  tooSoon: 'Não dava tempo de tocar {{duration}} antes, então tocou na hora.',
+  tooSoon: 'Não dava tempo de tocar {{duration}} antes, então tocou imediatamente.',
   schedulingError: {
     message: 'Seu celular não aceitou este alarme, e ele pode não tocar.',
     action: 'Verificar',
@@ -31,7 +31,7 @@ export const meeting: Section<'pt', 'meeting'> = {
   },
   followUp: {
     title: 'Ainda vai tocar',
-    snooze: 'Soneca',
+    snooze: 'Alarme adiado',
     repeat: 'Repetição',
     atStart: 'De novo no início',
     cancel: 'Cancelar: {{alarm}}',
@@ -42,10 +42,9 @@ export const meeting: Section<'pt', 'meeting'> = {
     scopeTitle: 'Alarme para',
     alarm: 'Alarme',
     ring: 'Tocar',
-    snoozes: 'Sonecas',
-    noSnoozes: 'Nenhuma',
+    snoozes: 'Adiamentos',
+    noSnoozes: 'Nenhum',
     snoozeHelp: 'Quantas vezes você pode adiar este alarme.',
-    series: 'Série',
     seriesWithValue: 'Série, {{value}}',
     setForMeeting: 'Só esta reunião',
     setForSeries: 'Definido para toda a série',
@@ -66,7 +65,7 @@ export const meeting: Section<'pt', 'meeting'> = {
   delete: {
     action: 'Excluir reunião',
     title: 'Excluir esta reunião?',
-    message: '“{{title}}” e o alarme serão excluídos.',
+    message: 'A reunião “{{title}}” e o alarme dela serão excluídos.',
     confirm: 'Excluir',
     done: 'Reunião excluída',
   },

@@ -21,7 +21,7 @@ export const notifications: Section<'pt', 'notifications'> = {
   },
   reconnect: {
     title: 'Reconecte a agenda',
-    body: 'Seus alarmes continuam tocando, mas as mudanças da agenda só chegam depois que você entrar de novo.',
+    body: 'Seus alarmes continuam tocando, mas as mudanças da agenda só chegam depois que você fizer login de novo.',
   },
   syncFailing: {
     title: 'A agenda não está sincronizando',

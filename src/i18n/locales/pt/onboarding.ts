@@ -9,7 +9,8 @@ export const onboarding: Section<'pt', 'onboarding'> = {
   },
   signIn: {
     title: 'Nunca perca uma reunião',
-    message: 'Suas reuniões tocam como um despertador, em tela cheia e a um toque da chamada.',
+    message:
+      'Suas reuniões tocam como um despertador, em tela cheia. Basta um toque para entrar na chamada.',
     readOnly: {
       title: 'Acesso somente leitura',
       explanation: 'O app não pode alterar sua agenda.',
@@ -19,16 +20,16 @@ export const onboarding: Section<'pt', 'onboarding'> = {
       explanation: 'Nada é coletado nem compartilhado.',
     },
     start: 'Fazer login com o Google',
-    pending: 'Entrando…',
+    pending: 'Fazendo login…',
     skip: 'Pular login',
-    connected: 'Conectado como {{email}}',
+    connected: 'Conta conectada: {{email}}',
   },
   permissions: {
     title: 'Deixe tocar',
-    message: 'Deixe os alarmes chegarem até você, mesmo com o celular bloqueado.',
+    message: 'Com estas permissões, os alarmes chegam mesmo com o celular bloqueado.',
   },
   offset: {
-    title: 'Quanto antes?',
+    title: 'Com que antecedência?',
     message: 'Escolha quando os alarmes tocam. Dá para mudar em cada reunião.',
     example: 'Alarme para uma reunião às {{time}}',
     dayBefore: 'No dia anterior',

@@ -62,14 +62,14 @@ export const readiness: Section<'pt', 'readiness'> = {
   },
   schedule: {
     allAlarms: 'Todos os alarmes',
-    paused: 'Pausados',
+    paused: 'Em pausa',
     plan: 'Neste celular',
     alarmCount_one: '{{count}} alarme',
     alarmCount_other: '{{count}} alarmes',
     noAlarms: 'Nenhum',
     lastAlarm: 'O último toca {{when}}.',
     footer:
-      'Os alarmes são programados até {{days}} dias antes e tocam sem conexão. Os seguintes entram conforme se aproximam.',
+      'Os alarmes são programados com até {{days}} dias de antecedência e tocam sem conexão. Os seguintes entram conforme se aproximam.',
     lastSync: 'Última sincronização',
     neverSynced: 'Ainda não',
   },
@@ -84,7 +84,7 @@ export const readiness: Section<'pt', 'readiness'> = {
         'Os alarmes tocam, mas você não saberá dos perdidos nem de falhas de sincronização.',
     },
     alarmKit: {
-      title: 'O modo silencioso pode silenciar alarmes',
+      title: 'No modo silencioso, os alarmes podem ficar mudos',
       explanation: 'Até você permitir os alarmes, eles chegam como notificações comuns.',
     },
     exactAlarms: {
@@ -93,7 +93,7 @@ export const readiness: Section<'pt', 'readiness'> = {
     },
     fullScreen: {
       title: 'Os alarmes não abrem em tela cheia',
-      explanation: 'Você só recebe uma notificação, fácil de não ver.',
+      explanation: 'Você só recebe uma notificação, que pode passar despercebida.',
     },
     doNotDisturb: {
       title: 'Sem acesso ao Não perturbe',
@@ -116,7 +116,7 @@ export const readiness: Section<'pt', 'readiness'> = {
       explanation: 'Seu celular os recusou. Se continuar, reinicie-o.',
     },
     notificationFallback: {
-      title: 'O modo silencioso silencia os alarmes',
+      title: 'No modo silencioso, os alarmes ficam mudos',
       explanation:
         'Antes do iOS 26.1, os alarmes chegam como notificações. Atualize o iOS, ou desative o modo silencioso e permita notificações urgentes.',
     },
@@ -126,7 +126,7 @@ export const readiness: Section<'pt', 'readiness'> = {
     },
     staleSync: {
       title: 'A agenda pode estar desatualizada',
-      explanation: 'Reuniões novas ou remarcadas só tocam após a sincronização.',
+      explanation: 'Reuniões novas ou remarcadas podem não tocar até a próxima sincronização.',
     },
     shortHorizon: {
       title: 'Alarmes demais de uma vez',
@@ -135,17 +135,17 @@ export const readiness: Section<'pt', 'readiness'> = {
     },
     allAlarmsOff: {
       title: 'Alarmes desativados',
-      explanation: 'Nenhuma reunião toca até você reativá-los.',
+      explanation: 'Nenhuma reunião toca até você reativar os alarmes.',
     },
     paused: {
-      title: 'Alarmes pausados',
+      title: 'Alarmes em pausa',
     },
   },
   actions: {
     fix: 'Corrigir',
     details: 'Detalhes',
     allow: 'Permitir',
-    signIn: 'Entrar',
+    signIn: 'Fazer login',
     syncNow: 'Sincronizar',
     chooseMeetings: 'Escolher reuniões',
     turnOn: 'Ativar',

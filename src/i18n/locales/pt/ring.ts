@@ -7,7 +7,7 @@ export const ring: Section<'pt', 'ring'> = {
     copied: 'Link copiado',
     copyFailed: 'Não foi possível copiar o link',
   },
-  answerFailed: 'Não foi possível salvar sua resposta. Tente de novo.',
+  answerFailed: 'Não foi possível salvar sua resposta. Tente novamente.',
   status: {
     upcoming: 'Começa em {{duration}}',
     starting: 'Começa agora',
@@ -37,7 +37,7 @@ export const ring: Section<'pt', 'ring'> = {
   slide: 'Deslize para desligar',
   sum: {
     prompt: 'Resolva para desligar',
-    wrong: 'Quase. Tente esta.',
+    wrong: 'Não é isso. Tente esta.',
     question: 'Quanto é {{first}} mais {{second}}?',
     answer: 'Sua resposta: {{answer}}',
     delete: 'Apagar o último dígito',

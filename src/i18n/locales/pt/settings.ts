@@ -15,7 +15,7 @@ export const settings: Section<'pt', 'settings'> = {
     synced: 'Sincronizado {{when}}',
     never: 'Ainda não sincronizado',
     offline:
-      'Você está offline. Os alarmes continuam tocando, e a sincronização volta quando houver conexão.',
+      'Você está sem conexão. Os alarmes continuam tocando, e a sincronização será retomada automaticamente.',
     skipped_one:
       'Não foi possível ler {{count}} evento, e ele pode não tocar. Confira no Google Agenda.',
     skipped_other:
@@ -25,7 +25,7 @@ export const settings: Section<'pt', 'settings'> = {
     label: 'Desconectar',
     title: 'Desconectar o Google Agenda?',
     message:
-      'As reuniões dele e seus alarmes serão removidos deste celular. As que você adicionou continuam.',
+      'As reuniões dessa conta e seus alarmes serão removidos deste celular. As que você adicionou continuam.',
     confirm: 'Desconectar',
     done: 'Agenda desconectada',
   },
@@ -57,11 +57,11 @@ export const settings: Section<'pt', 'settings'> = {
     previewTone: 'Ouvir {{tone}}',
     stop: 'Parar',
     stopTone: 'Parar {{tone}}',
-    previewFailed: 'Não foi possível reproduzir o toque. Tente de novo.',
+    previewFailed: 'Não foi possível reproduzir o toque. Tente novamente.',
     volumeNote: 'Aqui o som usa o volume de mídia. Use o alarme de teste para ouvir o volume real.',
     t1: {
       name: 'Marimba',
-      description: 'Quente e animado',
+      description: 'Acolhedor e animado',
     },
     t2: {
       name: 'Sinos',
@@ -93,12 +93,12 @@ export const settings: Section<'pt', 'settings'> = {
   },
   ringAgain: {
     label: 'Tocar de novo no início',
-    explanation: 'Se você desligar antes sem entrar',
+    explanation: 'A menos que você já tenha entrado',
   },
   dismiss: {
     title: 'Adiar e desligar',
     label: 'Como desligar um alarme',
-    tap: 'Tocar',
+    tap: 'Apertar',
     slide: 'Deslizar',
     sum: 'Somar',
     systemStopNote:
@@ -135,14 +135,14 @@ export const settings: Section<'pt', 'settings'> = {
     title: 'Seus dados',
     privacy:
       'Suas reuniões ficam neste celular. O app só lê sua agenda e não coleta nem compartilha nada.',
-    removalFailed: 'Não foi possível concluir a remoção. Tente de novo.',
+    removalFailed: 'Não foi possível concluir a remoção. Tente novamente.',
   },
   deleteAll: {
-    label: 'Apagar todos os dados',
-    title: 'Apagar todos os dados?',
+    label: 'Excluir todos os dados',
+    title: 'Excluir todos os dados?',
     message:
-      'Isso apaga todas as reuniões, alarmes e configurações do app e desconecta sua conta. Não dá para desfazer. Seu Google Agenda não muda.',
-    confirm: 'Apagar',
-    done: 'Dados apagados',
+      'Isso exclui as reuniões, os alarmes e as configurações do app e desconecta sua conta. Não dá para desfazer. Seu Google Agenda não muda.',
+    confirm: 'Excluir',
+    done: 'Dados excluídos',
   },
 };

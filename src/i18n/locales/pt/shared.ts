@@ -9,7 +9,7 @@ export const shared: Section<'pt', 'shared'> = {
   retry: 'Tentar novamente',
   untitledMeeting: 'Reunião sem título',
   join: 'Entrar',
-  joinService: 'Entrar com {{service}}',
+  joinService: 'Entrar via {{service}}',
   on: 'Ativado',
   off: 'Desativado',
   openSettings: 'Abrir configurações',

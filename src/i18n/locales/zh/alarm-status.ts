@@ -7,7 +7,7 @@ export const alarmStatus: Section<'zh', 'alarmStatus'> = {
   ringsAfterPause: '暂停结束后，{{atTime}} 响铃',
   ringsAgain: '{{atTime}} 再次响铃',
   outcome: {
-    dismissed: '已关闭',
+    dismissed: '已停止',
     joined: '已加入',
     missed: '已错过',
     cancelled: '闹钟已取消',
@@ -16,7 +16,7 @@ export const alarmStatus: Section<'zh', 'alarmStatus'> = {
     declined: '不响铃：你已拒绝',
     focusTime: '不响铃：专注时间',
     fromGmail: '不响铃：来自 Gmail',
-    tentative: '不响铃：你回复了“待定”',
+    tentative: '不响铃：你回复了“不确定”',
     unanswered: '不响铃：尚未回复',
     unansweredAtNight: '不响铃：夜间且未回复',
     noJoinUrl: '不响铃：没有视频链接',

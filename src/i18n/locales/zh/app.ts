@@ -9,7 +9,7 @@ export const app: Section<'zh', 'app'> = {
   },
   crash: {
     title: '出了点问题',
-    message: '你的会议安然无恙，闹钟仍会响铃。',
+    message: '你的会议数据完好，闹钟仍会响铃。',
   },
   notFound: {
     title: '这里没有内容',

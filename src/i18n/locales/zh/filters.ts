@@ -4,10 +4,10 @@ export const filters: Section<'zh', 'filters'> = {
   title: '哪些会议响铃',
   intro: '静音的会议仍会显示在列表中。单个会议的开关始终优先于这些选项。',
   invitations: '为这些邀请响铃',
-  events: '为其他日程响铃',
+  events: '为其他活动响铃',
   limit: '进一步筛选',
   ringTentative: {
-    label: '待定',
+    label: '不确定',
     explanation: '你回复了“不确定”',
   },
   ringUnanswered: {
@@ -16,7 +16,7 @@ export const filters: Section<'zh', 'filters'> = {
   },
   ringUnansweredAtNight: {
     label: '夜间的未回复邀请',
-    explanation: '{{from}} – {{until}}，任何人的邀请都可能吵醒你',
+    explanation: '{{from}} – {{until}}，任何人的邀请都可能吵醒你。',
   },
   ringDeclined: {
     label: '已拒绝',
@@ -39,7 +39,7 @@ export const filters: Section<'zh', 'filters'> = {
     label: '关键词',
     placeholder: '午餐，可选',
     add: '添加关键词',
-    remove: '移除{{keyword}}',
+    remove: '移除“{{keyword}}”',
     explanation:
       '标题包含任一关键词的会议不会响铃。请用逗号分隔，最多 {{maxCount}} 个，每个不超过 {{maxLength}} 个字符。',
     duplicate: '列表中已有该关键词。',
@@ -56,8 +56,8 @@ export const filters: Section<'zh', 'filters'> = {
   summary: {
     silenced_other: '{{count}} 个会议已静音',
     none: '没有会议被静音',
-    upcoming_other: '共 {{count}} 个即将开始的会议',
-    noUpcoming: '目前没有即将开始的会议',
+    upcoming_other: '共 {{count}} 个待开始的会议',
+    noUpcoming: '目前没有待开始的会议',
     show: '查看',
     hint: '如需让某个会议照常响铃，请打开它并开启闹钟。',
     showMore: '显示更多',

@@ -13,12 +13,12 @@ export const history: Section<'zh', 'history'> = {
   rangLate: '{{atTime}} 响铃，晚了 {{duration}}',
   didNotRing: '未响铃',
   kind: {
-    snooze: '稍后提醒',
+    snooze: '推迟后再响',
     repeat: '重复响铃',
-    atStart: '开始时再响',
+    atStart: '开始时再次响铃',
   },
   outcome: {
-    dismissed: '已关闭',
+    dismissed: '已停止',
     joined: '已加入',
     snoozed: '已推迟',
     missed: '已错过',

@@ -12,7 +12,7 @@ export const home: Section<'zh', 'home'> = {
     never: '尚未同步',
     synced: '{{ago}}同步',
     failed: '同步失败 · {{ago}}更新',
-    offline: '已离线，显示 {{when}} 同步的内容',
+    offline: '已离线，上次同步：{{when}}',
     offlineNeverSynced: '已离线。恢复联网后将同步日历。',
   },
   card: {
@@ -46,7 +46,7 @@ export const home: Section<'zh', 'home'> = {
     allDay: '全天',
     tooSoon: '时间太近',
     now: '进行中',
-    alarmSwitch: '{{title}}的闹钟',
+    alarmSwitch: '“{{title}}”的闹钟',
     source: {
       google: '来自 Google 日历',
       manual: '手动添加',
@@ -54,7 +54,7 @@ export const home: Section<'zh', 'home'> = {
   },
   empty: {
     loading: '正在加载会议',
-    title: '没有即将开始的会议',
+    title: '没有待开始的会议',
     signedOutMessage: '连接日历，会议就会像闹钟一样响铃。也可以手动添加。',
     connectedMessage: '享受片刻清闲吧。日历中的新会议会自动设置闹钟。',
     syncNow: '立即同步',

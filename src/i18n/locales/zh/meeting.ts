@@ -12,7 +12,7 @@ export const meeting: Section<'zh', 'meeting'> = {
   allDay: {
     label: '全天',
     title: '无闹钟',
-    message: '全天日程没有开始时间，因此不会响铃。',
+    message: '全天活动没有开始时间，因此不会响铃。',
   },
   timeline: {
     rings: '响铃',
@@ -31,7 +31,7 @@ export const meeting: Section<'zh', 'meeting'> = {
   },
   followUp: {
     title: '待响铃',
-    snooze: '稍后提醒',
+    snooze: '推迟的闹钟',
     repeat: '重复响铃',
     atStart: '开始时再次响铃',
     cancel: '取消：{{alarm}}',
@@ -41,11 +41,10 @@ export const meeting: Section<'zh', 'meeting'> = {
     title: '此会议的闹钟',
     scopeTitle: '闹钟适用于',
     alarm: '闹钟',
-    ring: '响铃',
-    snoozes: '稍后提醒次数',
+    ring: '响铃时间',
+    snoozes: '推迟次数',
     noSnoozes: '无',
-    snoozeHelp: '此闹钟最多可以稍后提醒几次。',
-    series: '系列',
+    snoozeHelp: '此闹钟最多可推迟的次数。',
     seriesWithValue: '系列，{{value}}',
     setForMeeting: '仅此会议',
     setForSeries: '已为整个系列设置',

@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const notifications: Section<'zh', 'notifications'> = {
   alarmBody: '{{when}} 开始',
   missedBody: '错过了 {{when}} 会议的闹钟',
-  dismiss: '关闭',
+  dismiss: '停止',
   open: '打开',
   test: {
     title: '测试闹钟',

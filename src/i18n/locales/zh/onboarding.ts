@@ -29,7 +29,7 @@ export const onboarding: Section<'zh', 'onboarding'> = {
   },
   offset: {
     title: '提前多久？',
-    message: '选择响铃时间，每场会议可单独调整。',
+    message: '选择响铃时间，每个会议可单独调整。',
     example: '{{time}} 的会议响铃时间',
     dayBefore: '前一天',
     ringsAgain: '{{time}} 再响一次',

@@ -6,7 +6,7 @@ export const readiness: Section<'zh', 'readiness'> = {
     allGranted: '已获得所有权限',
     ready: '一切就绪',
     readyExplanation: '以下各项均不会影响闹钟。',
-    warning: '即将就绪',
+    warning: '基本就绪',
     danger: '闹钟可能不响',
     problemCount_other: '{{count}} 项需要检查',
   },
@@ -65,7 +65,7 @@ export const readiness: Section<'zh', 'readiness'> = {
     plan: '已在本机设置',
     alarmCount_other: '{{count}} 个闹钟',
     noAlarms: '无',
-    lastAlarm: '最后一个将于{{when}} 响铃。',
+    lastAlarm: '最后一个：{{when}} 响铃。',
     footer: '闹钟最多提前 {{days}} 天设置，离线也会响铃。之后的闹钟会在临近时补上。',
     lastSync: '上次同步',
     neverSynced: '尚未同步',
@@ -126,7 +126,7 @@ export const readiness: Section<'zh', 'readiness'> = {
     },
     shortHorizon: {
       title: '闹钟太多，无法一次设置',
-      explanation: '已设置的闹钟不足一天。请经常打开应用，或减少响铃的会议。',
+      explanation: '已设置的闹钟覆盖不到一天。请经常打开应用，或减少响铃的会议。',
     },
     allAlarmsOff: {
       title: '所有闹钟已关闭',

@@ -15,7 +15,7 @@ export const settings: Section<'zh', 'settings'> = {
     synced: '{{when}} 已同步',
     never: '尚未同步',
     offline: '当前离线。闹钟仍会响铃，联网后会继续同步。',
-    skipped_other: '有 {{count}} 个日程无法读取，可能不会响铃。请在 Google 日历中查看。',
+    skipped_other: '有 {{count}} 个活动无法读取，可能不会响铃。请在 Google 日历中查看。',
   },
   disconnect: {
     label: '断开连接',
@@ -33,7 +33,7 @@ export const settings: Section<'zh', 'settings'> = {
     loading: '正在查找更多日历…',
     loadFailed: '无法更新列表。',
     noneEnabled: '未开启任何日历，只有手动添加的会议会响铃。',
-    signedOutTitle: '尚未连接日历',
+    signedOutTitle: '未连接日历',
     signedOutMessage: '连接 Google 日历后，即可选择哪些日历响铃。',
     connect: '连接日历',
   },
@@ -42,7 +42,7 @@ export const settings: Section<'zh', 'settings'> = {
   },
   offset: {
     label: '响铃时间',
-    title: '何时响铃',
+    title: '响铃时间',
     explanation: '适用于所有未单独设置响铃时间的会议。',
   },
   tone: {
@@ -82,16 +82,16 @@ export const settings: Section<'zh', 'settings'> = {
     high: '强',
   },
   repeat: {
-    label: '重复响铃直到关闭',
-    explanation: '否则一分钟后停止',
+    label: '重复响铃直到手动停止',
+    explanation: '否则一分钟后自动停止',
   },
   ringAgain: {
     label: '开始时再次响铃',
-    explanation: '提前关闭且未加入会议时',
+    explanation: '已加入会议则不再响铃',
   },
   dismiss: {
-    title: '稍后提醒与关闭',
-    label: '关闭闹钟的方式',
+    title: '推迟与停止',
+    label: '停止闹钟的方式',
     tap: '点按',
     slide: '滑动',
     sum: '做算术题',
@@ -99,13 +99,13 @@ export const settings: Section<'zh', 'settings'> = {
       '在 iPhone 上，系统的“停止”按钮始终有效。选择“做算术题”时，闹钟会在一分钟后再次响铃。',
   },
   snooze: {
-    length: '稍后提醒间隔',
-    shorter: '缩短间隔',
-    longer: '延长间隔',
+    length: '推迟时长',
+    shorter: '缩短推迟时长',
+    longer: '延长推迟时长',
     count: '每个会议可推迟次数',
-    fewer: '减少次数',
-    more: '增加次数',
-    note: '稍后提醒不会晚于会议开始时间。',
+    fewer: '减少推迟次数',
+    more: '增加推迟次数',
+    note: '最多推迟到会议开始时。',
   },
   alarms: {
     title: '闹钟',
