@@ -131,6 +131,7 @@ const config: ExpoConfig = {
     ['react-native-app-auth', { redirectUrls: [oauthRedirectUrl] }],
     ['./plugins/with-android-accent', { light: ACCENT_COLOR, dark: DARK_ACCENT_COLOR }],
     './plugins/with-android-privacy',
+    './plugins/with-ios-background-start',
   ],
   extra: { oauthRedirectUrl },
 };

@@ -83,6 +83,13 @@ export async function checkIosProject(projectDirectory: string): Promise<void> {
   await checkInfoPlist(appDirectory);
   await checkAutolinking(projectDirectory);
 
+  const appDelegate = await readFile(path.join(appDirectory, 'AppDelegate.swift'), 'utf8');
+  assert.equal(
+    appDelegate.match(/startJavaScriptWithoutScene\(\)/g)?.length,
+    2,
+    'Expected one call and one declaration of startJavaScriptWithoutScene in AppDelegate.swift',
+  );
+
   const entitlements = await readPlist(path.join(appDirectory, `${APP_TARGET_NAME}.entitlements`));
   assertSameMembers('iOS entitlements', Object.keys(entitlements), [
     'com.apple.developer.usernotifications.time-sensitive',

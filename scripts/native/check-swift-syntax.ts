@@ -4,7 +4,15 @@ import path from 'node:path';
 
 import { Language, type Node, Parser } from 'web-tree-sitter';
 
-const SWIFT_DIRECTORY = path.resolve(__dirname, '../../modules/meeting-alarm/ios');
+const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+const SWIFT_DIRECTORIES = ['modules/meeting-alarm/ios', 'plugins'];
+
+async function listSwiftFiles(directory: string): Promise<string[]> {
+  const names = await readdir(path.join(PROJECT_DIRECTORY, directory), { recursive: true });
+  const swiftNames = names.filter((name) => name.endsWith('.swift'));
+  assert.ok(swiftNames.length > 0, `Expected Swift files in ${directory}, found none`);
+  return swiftNames.map((name) => path.join(directory, name));
+}
 
 function findErrorNodes(node: Node): Node[] {
   if (node.isError || node.isMissing) {
@@ -25,14 +33,10 @@ export async function checkSwiftSyntax(): Promise<void> {
     await Language.load(require.resolve('@repomix/tree-sitter-wasms/out/tree-sitter-swift.wasm')),
   );
 
-  const fileNames = (await readdir(SWIFT_DIRECTORY, { recursive: true })).filter((name) =>
-    name.endsWith('.swift'),
-  );
-  assert.ok(fileNames.length > 0, `Expected Swift files in ${SWIFT_DIRECTORY}, found none`);
-
+  const fileNames = (await Promise.all(SWIFT_DIRECTORIES.map(listSwiftFiles))).flat();
   const locations: string[] = [];
   for (const fileName of fileNames) {
-    const tree = parser.parse(await readFile(path.join(SWIFT_DIRECTORY, fileName), 'utf8'));
+    const tree = parser.parse(await readFile(path.join(PROJECT_DIRECTORY, fileName), 'utf8'));
     assert.ok(tree, `The parser returned no tree for ${fileName}`);
     for (const { startPosition } of findErrorNodes(tree.rootNode)) {
       locations.push(`${fileName}:${startPosition.row + 1}:${startPosition.column + 1}`);
