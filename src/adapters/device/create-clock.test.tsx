@@ -37,6 +37,15 @@ test('uses the zone of Date for a name that Intl rejects', () => {
   );
 });
 
+test('uses the zone of Date if the text of Intl cannot be parsed', () => {
+  const dateTimeFormat = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockReturnValueOnce({ format: () => '1/1/45 Showa' });
+  const timeZone = createClock(new FakeLogger()).getTimeZone();
+  dateTimeFormat.mockRestore();
+  expect(timeZone.getOffsetMs(0)).toBeCloseTo(-new Date(0).getTimezoneOffset() * MINUTE_MS);
+});
+
 test('fires on time after a delay that overflows setTimeout', () => {
   const { firedAtMs } = startTimer(30 * DAY_MS);
   jest.advanceTimersByTime(31 * DAY_MS);

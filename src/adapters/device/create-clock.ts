@@ -10,7 +10,10 @@ const MAX_TIMER_STEP_MS = MINUTE_MS;
 
 function loadTimeZone(zoneName: string | null, logger: Logger): TimeZone {
   try {
-    return createTimeZone(zoneName ?? '');
+    const timeZone = createTimeZone(zoneName ?? '');
+    // The text of `Intl` comes from the OS. If it cannot be parsed, that must fail here, not in a render.
+    timeZone.getOffsetMs(Date.now());
+    return timeZone;
   } catch (error) {
     // Hermes rejects some names that the OS reports, such as a manually set "GMT+02:00".
     logger.logError(`Loading zoneName ${zoneName} failed; using the zone of Date`, error);

@@ -46,6 +46,15 @@ test('the dialog reports its value to the latest callback', async () => {
   expect(pickedValues).toEqual([60_000]);
 });
 
+test('a dialog that fails to open counts as cancelled', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let isCancelled = false;
+  await render(<DialogDateTimePicker {...buildProps()} onCancel={() => (isCancelled = true)} />);
+  jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onError?.(new Error('E_NO_ACTIVITY'));
+  consoleError.mockRestore();
+  expect(isCancelled).toBe(true);
+});
+
 test('the inline picker reports a wall-clock value', async () => {
   const pickedValues: number[] = [];
   await render(<InlineDateTimePicker {...buildProps(pickedValues)} />);

@@ -36,6 +36,11 @@ export function DialogDateTimePicker(props: DateTimePickerProps): null {
       negativeButton: { label: props.cancelLabel },
       onValueChange: (_event, date) => handleChange(date),
       onDismiss: () => handleCancel(),
+      // Without this callback the library drops the error, and the field could not open it again.
+      onError(error) {
+        logger.logError(`Opening the picker of mode ${props.mode} failed`, error);
+        handleCancel();
+      },
     }),
   );
   const { mode } = props;

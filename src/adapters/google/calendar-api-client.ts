@@ -85,7 +85,12 @@ export class CalendarApiClient {
 
   private fetchResponse(url: string, accessToken: string): Promise<ApiResponse> {
     const { fetch, clock } = this.dependencies;
-    const headers = { Authorization: `Bearer ${accessToken}`, 'User-Agent': USER_AGENT };
+    const headers = {
+      Authorization: `Bearer ${accessToken}`,
+      // Android's `fetch` has a disk cache, and a response holds the events' descriptions.
+      'Cache-Control': 'no-store',
+      'User-Agent': USER_AGENT,
+    };
     return runWithTimeout(clock, REQUEST_TIMEOUT_MS, async (signal) => {
       try {
         const response = await fetch(url, { headers, signal });

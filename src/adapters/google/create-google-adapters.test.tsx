@@ -109,6 +109,7 @@ test('sends API requests through the global fetch with the bearer token', async 
   expect((await calendarSource.listCalendars()).accountEmail).toBe('you@example.com');
   expect(fetch.mock.calls[0][1].headers).toEqual({
     Authorization: 'Bearer access-1',
+    'Cache-Control': 'no-store',
     'User-Agent': 'MeetingAlarm (gzip)',
   });
 });
