@@ -106,7 +106,7 @@ export const settings: Section<'de', 'settings'> = {
       'Auf dem iPhone funktioniert die Stopptaste des Systems immer. Bei „Rechnen“ klingelt der Alarm eine Minute später erneut.',
   },
   snooze: {
-    length: 'Schlummerdauer',
+    length: 'Schlummern für',
     shorter: 'Kürzer schlummern',
     longer: 'Länger schlummern',
     count: 'Schlummern pro Termin',

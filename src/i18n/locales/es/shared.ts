@@ -41,7 +41,7 @@ export const shared: Section<'es', 'shared'> = {
     before: '{{duration}} antes',
   },
   ago: {
-    justNow: 'hace un momento',
+    justNow: 'ahora mismo',
     minutes: 'hace {{count}} min',
     hours: 'hace {{count}} h',
     days_one: 'hace {{count}} día',

@@ -1,7 +1,7 @@
 import type { Section } from '../../section';
 
 export const pause: Section<'fr', 'pause'> = {
-  title: 'Mettre les alarmes en pause',
+  title: 'Pause des alarmes',
   explanation: 'Elles se réactivent toutes seules',
   paused: 'Alarmes en pause',
   resumesAt: 'Reprise {{when}}',
