@@ -17,7 +17,7 @@ const DARK_BACKGROUND_COLOR = '#0C0D18';
 /** The text of iOS's AlarmKit prompt, by language tag. */
 const ALARM_USAGE_DESCRIPTIONS = {
   en: 'Meeting Alarm rings before your meetings, even in silent mode or a Focus.',
-  de: 'Meeting Alarm klingelt vor deinen Meetings, auch im Stummmodus oder bei aktivem Fokus.',
+  de: 'Meeting Alarm klingelt vor deinen Terminen, auch im Stummmodus oder bei aktivem Fokus.',
   es: 'Meeting Alarm suena antes de tus reuniones, incluso en silencio o con un modo de concentración.',
   fr: 'Meeting Alarm sonne avant vos réunions, même en mode silencieux ou avec un mode de concentration.',
   it: 'Meeting Alarm suona prima delle tue riunioni, anche in modalità silenziosa o con una full immersion attiva.',
