@@ -20,3 +20,14 @@ export function selectMeetings(rows: readonly Meeting[]): Meeting[] {
     (first, second) => first.startMs - second.startMs || (first.id < second.id ? -1 : 1),
   );
 }
+
+/** Returns the meetings of `storedRows` once `changedRows` are written, without a second read. */
+export function selectMeetingsAfterUpsert(
+  storedRows: readonly Meeting[],
+  changedRows: readonly Meeting[],
+): Meeting[] {
+  const rowsByKey = new Map(
+    [...storedRows, ...changedRows].map((row) => [`${row.id} ${row.calendarId}`, row]),
+  );
+  return selectMeetings([...rowsByKey.values()].filter(({ deletedAtMs }) => deletedAtMs === null));
+}

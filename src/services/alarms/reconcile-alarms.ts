@@ -19,6 +19,7 @@ import { getAlarmTexts, notifyMissedAlarms, updateHorizonNotice } from './alarm-
 const INSTANCE_LOOKBACK_MS = 2 * DAY_MS;
 
 interface CommittedPlan extends AlarmPlan {
+  nowMs: number;
   /** The alarms that were missed without the scheduler's knowledge. */
   overdueAlarms: AlarmInstance[];
   /** False if the write failed. The events then stay in the scheduler's log and apply again. */
@@ -42,16 +43,16 @@ function commitPlan(
   }
   const plan = planAlarms({ ...state, alarmInstances });
   const overdueAlarms = reported.filter((instance) => isOverdue(instance, nowMs));
-  store.setState({ nowMs, timeZone });
+  store.setState({ timeZone });
   try {
     replaceAlarmInstances(database, stored, plan.instances);
-    return { ...plan, overdueAlarms, isStored: true };
+    return { ...plan, nowMs, overdueAlarms, isStored: true };
   } catch (error) {
     // On a full disk the ring screen must still open and close. The scheduler logs rings and
     // dismissals itself, but any other action exists only in the database and would be lost.
     if (action !== undefined && action.type !== 'dismiss') throw error;
     logger.logError('replaceAlarmInstances failed', error);
-    return { ...plan, overdueAlarms, isStored: false };
+    return { ...plan, nowMs, overdueAlarms, isStored: false };
   }
 }
 
@@ -81,6 +82,8 @@ async function runReconcile(context: ServiceContext, action?: AlarmAction): Prom
     // The ring screen closes on this update. Until the OS has stopped the alarm, the app still shows
     // over the lock screen, so an earlier update would expose the meeting list.
     context.store.setState({
+      // One update for both, because Home computes every meeting's status when either changes.
+      nowMs: plan.nowMs,
       alarmInstances: indexByMeetingId(instances),
       firstUnplannedAtMs: plan.firstUnplannedAtMs,
       hasSchedulingError:

@@ -1,8 +1,9 @@
 import { updateCalendar } from '../../database/account-queries';
 import { readSyncedMeetingRows, upsertSyncedMeetingRows } from '../../database/meeting-queries';
-import { writeSeriesOverrides } from '../../database/series-queries';
+import { readSeriesOverrides, writeSeriesOverrides } from '../../database/series-queries';
 import type { Calendar, CalendarSnapshot } from '../../domain/calendar';
 import { mergeSnapshot } from '../../domain/sync/merge-snapshot';
+import { selectMeetingsAfterUpsert } from '../../domain/sync/select-meetings';
 import {
   getFailurePatch,
   getSuccessPatch,
@@ -10,8 +11,7 @@ import {
   SNAPSHOT_FUTURE_MS,
   SNAPSHOT_PAST_MS,
 } from '../../domain/sync/sync-policy';
-import { reconcileAlarms } from '../alarms/reconcile-alarms';
-import { readAccountState, readMeetingState } from '../read-stored-state';
+import { readAccountState } from '../read-stored-state';
 import type { ServiceContext } from '../service-context';
 import { toSyncError } from './sync-result';
 
@@ -27,11 +27,12 @@ function commitSnapshot(
   snapshot: CalendarSnapshot,
 ): boolean {
   const nowMs = clock.getNowMs();
-  const { seriesOverrides } = store.getState();
+  const { meetings, seriesOverrides } = store.getState();
+  const storedRows = readSyncedMeetingRows(database);
   const { changedRows, previousSeriesKeys } = mergeSnapshot({
     calendar,
     snapshot,
-    storedRows: readSyncedMeetingRows(database),
+    storedRows,
     timeZone: clock.getTimeZone(),
     nowMs,
     createId: () => randomSource.createUuid(),
@@ -51,19 +52,27 @@ function commitSnapshot(
     });
   });
   const hasChanges = changedRows.length > 0;
-  store.setState({ ...readAccountState(database), ...(hasChanges && readMeetingState(database)) });
+  const manualRows = meetings.filter(({ source }) => source === 'manual');
+  store.setState({
+    ...readAccountState(database),
+    ...(hasChanges && {
+      meetings: selectMeetingsAfterUpsert([...manualRows, ...storedRows], changedRows),
+      seriesOverrides: readSeriesOverrides(database),
+    }),
+  });
   return hasChanges;
 }
 
 /**
  * Syncs one calendar. The sync token only detects a change; a snapshot is the only writer of
  * meetings. A failure is stored on the calendar and leaves its meetings and alarms as they are.
+ * Resolves to true if a meeting changed.
  */
 export async function syncCalendar(
   context: ServiceContext,
   calendar: Calendar,
   forcesSnapshot: boolean,
-): Promise<void> {
+): Promise<boolean> {
   const { accountVersion, calendarSource, clock, store } = context;
   const { id, syncToken } = calendar;
   // The user may disconnect the account or disable the calendar while a request is in flight.
@@ -74,22 +83,22 @@ export async function syncCalendar(
   try {
     if (syncToken !== null && !forcesSnapshot && !isSnapshotDue(calendar, clock.getNowMs())) {
       const check = await calendarSource.checkForChanges(id, syncToken);
-      if (isDiscarded()) return;
+      if (isDiscarded()) return false;
       if (!check.hasChanges) {
         patchCalendar(context, id, getSuccessPatch(check.syncToken, clock.getNowMs()));
-        return;
+        return false;
       }
       patchCalendar(context, id, { syncToken: null });
     }
     const nowMs = clock.getNowMs();
     const window = { fromMs: nowMs - SNAPSHOT_PAST_MS, untilMs: nowMs + SNAPSHOT_FUTURE_MS };
     const snapshot = await calendarSource.fetchSnapshot(id, window);
-    if (isDiscarded()) return;
-    // A cancelled meeting must not ring while a slower calendar is still syncing.
-    if (commitSnapshot(context, calendar, snapshot)) await reconcileAlarms(context);
+    if (isDiscarded()) return false;
+    return commitSnapshot(context, calendar, snapshot);
   } catch (error) {
-    if (isDiscarded()) return;
+    if (isDiscarded()) return false;
     const failure = toSyncError(context, error);
     patchCalendar(context, id, getFailurePatch(calendar, failure, clock.getNowMs()));
+    return false;
   }
 }

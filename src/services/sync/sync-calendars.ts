@@ -40,7 +40,11 @@ async function syncEnabledCalendars(
     .calendars.filter((calendar) => calendar.isEnabled)
     .filter((calendar) => isUserRequested || !isBackingOff(calendar, clock.getNowMs()));
   await Promise.all(
-    dueCalendars.map((calendar) => syncCalendar(context, calendar, isUserRequested)),
+    dueCalendars.map(async (calendar) => {
+      const hasChanges = await syncCalendar(context, calendar, isUserRequested);
+      // A cancelled meeting must not ring while a slower calendar is still syncing.
+      if (hasChanges && dueCalendars.length > 1) await reconcileAlarms(context);
+    }),
   );
 
   // A calendar that was deleted or is no longer shared answers 404. Only the list can confirm that.
