@@ -4,7 +4,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   getDelayMin,
@@ -13,20 +13,23 @@ import {
 } from '../../domain/alarms/get-history-days';
 import { useFormatters } from '../../i18n/i18n-provider';
 import { Badge } from '../../ui/badge';
-import { Divider } from '../../ui/group';
 import { Icon } from '../../ui/icon';
 import type { StatusTone } from '../../ui/status-tone';
 import { Text } from '../../ui/text';
-import { createThemedStyles } from '../../ui/theme/create-themed-styles';
-import { useIsLargeText } from '../../ui/theme/font-scale';
-import { RADII, SPACING } from '../../ui/theme/metrics';
+import { useFontScale, useIsLargeText } from '../../ui/theme/font-scale';
+import { SPACING } from '../../ui/theme/metrics';
+import { GroupCell } from '../home/group-cell';
+
+const ICON_SIZE = 13;
+/** Centers the icon on the first line of its caption. */
+const ICON_OFFSET = 2;
 
 const OUTCOME_TONES: Record<AlarmOutcome, StatusTone> = {
   joined: 'success',
   snoozed: 'accent',
   dismissed: 'neutral',
   cancelled: 'neutral',
-  missed: 'danger',
+  missed: 'warning',
 };
 
 interface RingReport {
@@ -60,8 +63,8 @@ function useRingReport(entry: HistoryEntry): RingReport {
 export function HistoryRow({ entry, isFirst, isLast }: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatAtTime, formatTime, uses24HourClock } = useFormatters();
-  const styles = useStyles();
   const isStacked = useIsLargeText();
+  const fontScale = useFontScale();
   const { kind, state, fireAtMs } = entry;
   const report = useRingReport(entry);
   const title =
@@ -70,26 +73,33 @@ export function HistoryRow({ entry, isFirst, isLast }: HistoryRowProps): ReactEl
   const outcome = t(`history.outcome.${state}`);
   const planned = t('history.planned', { atTime: formatAtTime(fireAtMs) });
   return (
-    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-      {!isFirst && <Divider />}
+    <GroupCell isFirst={isFirst} isLast={isLast}>
       <View
         accessible
         aria-label={[title, kindText, planned, report.text, outcome].filter(Boolean).join('. ')}
         style={[styles.content, !isStacked && styles.columns]}
       >
-        <Text weight="semibold" isTabular style={{ minWidth: uses24HourClock ? 48 : 76 }}>
+        <Text
+          weight="semibold"
+          isTabular
+          style={{ minWidth: (uses24HourClock ? 48 : 76) * fontScale }}
+        >
           {formatTime(fireAtMs)}
         </Text>
         <View style={[styles.texts, !isStacked && styles.fill]}>
           <View style={isStacked ? styles.stackedTitle : styles.titleLine}>
-            <Text weight="semibold" numberOfLines={2} style={!isStacked && styles.fill}>
+            <Text
+              weight="semibold"
+              numberOfLines={isStacked ? 3 : 2}
+              style={!isStacked && styles.fill}
+            >
               {title}
             </Text>
             <Badge label={outcome} tone={OUTCOME_TONES[state]} />
           </View>
           <View style={styles.report}>
-            <View style={styles.reportIcon}>
-              <Icon icon={report.icon} size={13} tone={report.tone} />
+            <View style={{ paddingTop: ICON_OFFSET * fontScale }}>
+              <Icon icon={report.icon} size={ICON_SIZE * fontScale} tone={report.tone} />
             </View>
             <Text
               variant="caption"
@@ -102,14 +112,11 @@ export function HistoryRow({ entry, isFirst, isLast }: HistoryRowProps): ReactEl
           </View>
         </View>
       </View>
-    </View>
+    </GroupCell>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  cell: { backgroundColor: colors.surface },
-  firstCell: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
-  lastCell: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
+const styles = StyleSheet.create({
   content: { columnGap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   columns: { flexDirection: 'row' },
   fill: { flex: 1 },
@@ -117,5 +124,4 @@ const useStyles = createThemedStyles((colors) => ({
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   stackedTitle: { alignItems: 'flex-start', gap: SPACING.xs },
   report: { flexDirection: 'row', gap: 6 },
-  reportIcon: { justifyContent: 'center' },
-}));
+});

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AlarmInstance } from '../../domain/alarms/alarm-instance';
@@ -13,16 +12,15 @@ import {
   type HistoryEntry,
 } from '../../domain/alarms/get-history-days';
 import type { LocalDay } from '../../domain/local-time';
-import { useFormatters } from '../../i18n/i18n-provider';
 import { getAlarmHistory, HISTORY_DAYS } from '../../services/alarms/alarm-history';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { SectionTitle } from '../../ui/group';
 import { Screen } from '../../ui/screen';
 import { SPACING } from '../../ui/theme/metrics';
 import { useBackNavigation } from '../app-shell/use-back-navigation';
 import { useAppState } from '../app-state/use-app-state';
 import { useServices } from '../app-state/use-services';
+import { DayHeading } from '../home/day-heading';
 import { HistoryRow } from './history-row';
 
 type HistoryItem =
@@ -55,18 +53,8 @@ function useAlarmHistory(): AlarmInstance[] {
   return alarms;
 }
 
-function DayTitle({ day }: { day: LocalDay }): ReactElement {
-  const { formatRelativeDay } = useFormatters();
-  const nowMs = useAppState((state) => state.nowMs);
-  return (
-    <View style={styles.dayTitle}>
-      <SectionTitle title={formatRelativeDay(day, nowMs, 'long')} />
-    </View>
-  );
-}
-
 function renderItem({ item }: { item: HistoryItem }): ReactElement {
-  return item.type === 'day' ? <DayTitle day={item.day} /> : <HistoryRow {...item} />;
+  return item.type === 'day' ? <DayHeading day={item.day} /> : <HistoryRow {...item} />;
 }
 
 export function HistoryScreen(): ReactElement {
@@ -96,7 +84,7 @@ export function HistoryScreen(): ReactElement {
           <Button
             variant="tonal"
             label={t('history.empty.action')}
-            onPress={() => router.push('/settings/readiness')}
+            onPress={() => router.navigate('/settings/readiness')}
           />
         </EmptyState>
       ) : (
@@ -115,7 +103,3 @@ export function HistoryScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  dayTitle: { paddingTop: SPACING.md },
-});

@@ -72,7 +72,7 @@ export function CountdownCard({ alarm }: { alarm: NextAlarm }): ReactElement {
       <View style={[styles.meeting, !isLargeText && styles.row]}>
         <PressableBase
           accessibilityLabel={[title, ...details].join(', ')}
-          onPress={() => router.push(`/meeting/${meeting.id}`)}
+          onPress={() => router.navigate(`/meeting/${meeting.id}`)}
           style={[styles.titles, !isLargeText && styles.fill]}
         >
           <Text variant="heading" tone="onCard" numberOfLines={2}>

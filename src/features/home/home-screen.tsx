@@ -39,13 +39,13 @@ export function HomeScreen(): ReactElement {
           <IconButton
             icon={Settings}
             accessibilityLabel={t('home.settings')}
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
           <IconButton
             icon={Plus}
             variant="primary"
             accessibilityLabel={t('home.addMeeting')}
-            onPress={() => router.push('/meeting/new')}
+            onPress={() => router.navigate('/meeting/new')}
           />
         </>
       }

@@ -14,7 +14,7 @@ import { useAppState } from '../app-state/use-app-state';
 import { useAgenda, useAgendaSelector } from './agenda-context';
 import { DayHeading } from './day-heading';
 import { HomeBanner } from './home-banner';
-import { ListCell } from './list-cell';
+import { ListCell, RowAnimationContext } from './list-cell';
 import { ListControls } from './list-controls';
 import { MeetingRow } from './meeting-row';
 import { NextAlarmCard } from './next-alarm-card';
@@ -51,7 +51,7 @@ export const MeetingList = memo(function MeetingList(): ReactElement {
   );
   const positions = useAppState(useShallow(selectPositions));
   const items = useMemo(() => buildListItems(positions), [positions]);
-  const animateNextRender = useRowAnimation(listRef, selectPositions);
+  const { isAnimating, animateNextRender } = useRowAnimation(listRef, selectPositions);
 
   // An open search replaces the cards above it, so the top of the list is clear of the keyboard.
   useEffect(() => {
@@ -69,46 +69,48 @@ export const MeetingList = memo(function MeetingList(): ReactElement {
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      testID="meeting-list"
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={[
-        styles.content,
-        !hasMeetings && styles.fill,
-        { paddingBottom: insets.bottom + SPACING.lg },
-      ]}
-      refreshControl={
-        <RefreshControl
-          refreshing={isSyncing}
-          onRefresh={() => void syncNow()}
-          colors={[colors.accent]}
-          tintColor={colors.textMuted}
-          progressBackgroundColor={colors.surface}
-        />
-      }
-      ListHeaderComponentStyle={hasMeetings ? undefined : styles.fill}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {!isSearchOpen && <HomeBanner hasMeetings={hasMeetings} />}
-          {!isSearchOpen && <NextAlarmCard />}
-          {(hasMeetings || isSearchOpen) && (
-            <ListControls search={search} filter={filter} onFilterChange={handleFilterChange} />
-          )}
-          {!hasMeetings && <NoMeetings />}
-          {hasMeetings && items.length === 0 && (
-            <NoResults query={query} filter={filter} onReset={resetSearchAndFilter} />
-          )}
-        </View>
-      }
-    />
+    <RowAnimationContext value={isAnimating}>
+      <FlashList
+        ref={listRef}
+        testID="meeting-list"
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        CellRendererComponent={ListCell}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[
+          styles.content,
+          !hasMeetings && styles.fill,
+          { paddingBottom: insets.bottom + SPACING.lg },
+        ]}
+        refreshControl={
+          <RefreshControl
+            refreshing={isSyncing}
+            onRefresh={() => void syncNow()}
+            colors={[colors.accent]}
+            tintColor={colors.textMuted}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+        ListHeaderComponentStyle={hasMeetings ? undefined : styles.fill}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {!isSearchOpen && <HomeBanner hasMeetings={hasMeetings} />}
+            {!isSearchOpen && <NextAlarmCard />}
+            {(hasMeetings || isSearchOpen) && (
+              <ListControls search={search} filter={filter} onFilterChange={handleFilterChange} />
+            )}
+            {!hasMeetings && <NoMeetings />}
+            {hasMeetings && items.length === 0 && (
+              <NoResults query={query} filter={filter} onReset={resetSearchAndFilter} />
+            )}
+          </View>
+        }
+      />
+    </RowAnimationContext>
   );
 });
 

@@ -1,16 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AgendaEntry } from '../../domain/agenda/build-agenda';
 import { setAlarmOverrides } from '../../services/meetings/set-alarm-overrides';
-import { Divider } from '../../ui/group';
 import { Switch } from '../../ui/switch';
-import { createThemedStyles } from '../../ui/theme/create-themed-styles';
-import { RADII, SPACING } from '../../ui/theme/metrics';
+import { SPACING } from '../../ui/theme/metrics';
 import { useRunWrite } from '../app-state/use-run-write';
 import { useServices } from '../app-state/use-services';
 import { useAgenda } from './agenda-context';
+import { GroupCell } from './group-cell';
 import { JoinButton } from './join-button';
 import { MeetingSummary } from './meeting-summary';
 import { useIsNarrow } from './use-is-narrow';
@@ -18,7 +17,6 @@ import { useMeetingTexts } from './use-meeting-texts';
 
 interface MeetingRowProps {
   meetingId: string;
-  /** The first and last rows of a day round the corners of its group. */
   isFirst: boolean;
   isLast: boolean;
 }
@@ -29,23 +27,17 @@ export const MeetingRow = memo(function MeetingRow({
   isFirst,
   isLast,
 }: MeetingRowProps): ReactElement {
-  const styles = useStyles();
   const entry = useAgenda((agenda) => agenda.entriesByMeetingId.get(meetingId));
   return (
-    <View
-      testID="meeting-row"
-      style={[styles.cell, isFirst && styles.first, isLast && styles.last]}
-    >
-      {!isFirst && <Divider />}
+    <GroupCell testID="meeting-row" isFirst={isFirst} isLast={isLast}>
       {entry && <MeetingRowContent entry={entry} />}
-    </View>
+    </GroupCell>
   );
 });
 
 function MeetingRowContent({ entry }: { entry: AgendaEntry }): ReactElement {
   const { meeting, status, isInProgress } = entry;
   const { t } = useTranslation();
-  const styles = useStyles();
   const services = useServices();
   const runWrite = useRunWrite();
   const isNarrow = useIsNarrow();
@@ -69,9 +61,6 @@ function MeetingRowContent({ entry }: { entry: AgendaEntry }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  cell: { backgroundColor: colors.surface },
-  first: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
-  last: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingRight: SPACING.lg },
-}));
+});

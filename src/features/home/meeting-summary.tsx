@@ -66,7 +66,7 @@ export function MeetingSummary({ entry, texts }: MeetingSummaryProps): ReactElem
   return (
     <PressableBase
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-      onPress={() => router.push(`/meeting/${meeting.id}`)}
+      onPress={() => router.navigate(`/meeting/${meeting.id}`)}
       style={[styles.summary, !isStacked && styles.columns]}
     >
       {calendarColor !== undefined && (
@@ -83,6 +83,7 @@ export function MeetingSummary({ entry, texts }: MeetingSummaryProps): ReactElem
             weight="semibold"
             tone={tone}
             isTabular
+            style={meeting.allDay && styles.allDay}
           >
             {start}
           </Text>
@@ -146,6 +147,8 @@ const styles = StyleSheet.create({
     width: SPACING.xs,
     borderRadius: RADII.full,
   },
+  // Borrows part of the column gap, so that a long word such as "Journée" does not break.
+  allDay: { marginRight: -SPACING.xs },
   lines: { gap: 2 },
   fill: { flex: 1 },
   statusLine: { flexDirection: 'row', gap: 5 },

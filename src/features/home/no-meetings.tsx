@@ -26,7 +26,7 @@ export function NoMeetings(): ReactElement {
   const isOnline = useAppState((state) => state.isOnline);
   const calendars = useAppState((state) => state.calendars);
   const { error } = summarizeSync(calendars);
-  const addProps = { label: t('home.addMeeting'), onPress: () => router.push('/meeting/new') };
+  const addProps = { label: t('home.addMeeting'), onPress: () => router.navigate('/meeting/new') };
   const syncProps = { isLoading: isSyncing, onPress: () => void syncNow() };
   const connectButton = (
     <Button

@@ -1,8 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, type RefObject } from 'react';
-import { LayoutAnimation } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useCallback, useEffect, useState, type RefObject } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import type { AgendaListItem } from '../../domain/agenda/build-list-items';
@@ -10,27 +8,34 @@ import type { AppState } from '../../services/app-state';
 import { TRANSITION_MS } from '../../ui/theme/metrics';
 import { useServices } from '../app-state/use-services';
 
-const ROW_ANIMATION = LayoutAnimation.create(TRANSITION_MS, 'easeInEaseOut', 'opacity');
+interface RowAnimation {
+  /** The value for `RowAnimationContext`. */
+  isAnimating: boolean;
+  /** Call it before a change of the rows that starts in the screen. */
+  animateNextRender: () => void;
+}
 
-/**
- * Fades rows in and out when the state changes the result of `selectRows`. Returns the function that
- * animates the next render, for a change that starts in the screen. Cells are recycled, so a mount
- * animation would not run for a new row; FlashList supports `LayoutAnimation` instead.
- */
+/** Animates the rows for one transition whenever the state changes the result of `selectRows`. */
 export function useRowAnimation(
   listRef: RefObject<FlashListRef<AgendaListItem> | null>,
   selectRows: (state: AppState) => readonly unknown[],
-): () => void {
+): RowAnimation {
   const { store } = useServices();
-  const isMotionReduced = useReducedMotion();
+  // A count, so that a change during a transition restarts the timeout.
+  const [changeCount, setChangeCount] = useState(0);
 
   const animateNextRender = useCallback(() => {
-    if (isMotionReduced) return;
+    // Suspends recycling, so that a new row mounts and a removed row unmounts.
     listRef.current?.prepareForLayoutAnimationRender();
-    LayoutAnimation.configureNext(ROW_ANIMATION);
-  }, [isMotionReduced, listRef]);
+    setChangeCount((count) => count + 1);
+  }, [listRef]);
 
-  // A layout animation applies to the whole window, so it runs only while Home is on top.
+  useEffect(() => {
+    if (changeCount === 0) return undefined;
+    const timeoutId = setTimeout(() => setChangeCount(0), TRANSITION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [changeCount]);
+
   useFocusEffect(
     useCallback(() => {
       let rows = selectRows(store.getState());
@@ -42,5 +47,5 @@ export function useRowAnimation(
     }, [animateNextRender, selectRows, store]),
   );
 
-  return animateNextRender;
+  return { isAnimating: changeCount > 0, animateNextRender };
 }
