@@ -14,7 +14,7 @@ export interface SnoozeOffer {
 
 export interface RingingMeeting {
   meetingId: string;
-  /** Null for the test alarm. */
+  /** Null for the test alarm, and for a removed meeting until the OS has stopped its alarm. */
   meeting: Meeting | null;
   /** One of the meeting's ringing instances. */
   alarm: AlarmInstance;

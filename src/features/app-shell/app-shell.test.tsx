@@ -7,7 +7,7 @@ import {
   getRingScreen,
   queryRingScreen,
 } from '../../../tests/support/ring-screen-driver';
-import { MINUTE_MS } from '../../domain/duration';
+import { MINUTE_MS, SECOND_MS } from '../../domain/duration';
 
 const DENTIST = { title: 'Dentist', startsInMin: 6 };
 
@@ -67,6 +67,17 @@ describe('ring overlay', () => {
 
     expect(screen.queryByText('No alarms yet')).toBeNull();
   });
+
+  test('the screen below takes no touch until a double tap is over', async () => {
+    const app = await renderApp({ meetings: [DENTIST], settings: { dismissMode: 'tap' } });
+    await app.advance(MINUTE_MS);
+
+    await app.press('Dismiss');
+
+    expect(screen.getByTestId('touch-shield')).toBeOnTheScreen();
+    await app.advance(SECOND_MS);
+    expect(screen.queryByTestId('touch-shield')).toBeNull();
+  });
 });
 
 describe('database error', () => {
@@ -106,6 +117,17 @@ describe('database error', () => {
     const app = await renderDatabaseError();
 
     await app.advance(MINUTE_MS);
+
+    expect(app.phone.alarmScheduler.isRingScreenConfirmed).toBe(true);
+  });
+
+  test('removes the lock screen cover again on a return to the foreground', async () => {
+    const app = await renderDatabaseError();
+    await app.advance(MINUTE_MS);
+    await app.run(() => app.phone.appLifecycle.setForeground(false));
+    app.phone.alarmScheduler.isRingScreenConfirmed = false;
+
+    await app.run(() => app.phone.appLifecycle.setForeground(true));
 
     expect(app.phone.alarmScheduler.isRingScreenConfirmed).toBe(true);
   });

@@ -11,6 +11,7 @@ import { useServices } from '../app-state/use-services';
 import { RingScreen } from '../ring/ring-screen';
 import { AppearanceProvider } from './appearance-provider';
 import { ErrorBoundary } from './error-boundary';
+import { TouchShield } from './touch-shield';
 
 /**
  * The ring screen covers the router, `children`, instead of being one of its routes. No navigation
@@ -33,10 +34,12 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
   return (
     <AppearanceProvider {...appearance}>
       <ModalSuspensionContext value={isRinging}>
-        <View aria-hidden={isRinging} style={styles.router}>
+        {/* A collapsable view is created when aria-hidden changes, which reparents the native stack. */}
+        <View aria-hidden={isRinging} collapsable={false} style={styles.router}>
           <ErrorBoundary dependencies={services}>{children}</ErrorBoundary>
         </View>
       </ModalSuspensionContext>
+      <TouchShield isActive={isRinging} />
       {isRinging && (
         <View style={StyleSheet.absoluteFill}>
           <ErrorBoundary dependencies={services}>

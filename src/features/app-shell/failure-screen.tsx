@@ -9,6 +9,7 @@ import { logFailure } from '../../services/log-failure';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { useRingConfirmation } from '../ring/use-ring-confirmation';
 
 const ICONS = { database: DatabaseZap, crash: TriangleAlert };
 
@@ -18,41 +19,46 @@ interface FailureScreenProps {
   onRetry: () => void;
 }
 
-/** Asks the scheduler, not the database, which may be the part that failed. */
-function useIsSchedulerRinging(dependencies: ServiceDependencies): boolean {
-  const [isRinging, setIsRinging] = useState(false);
+/** Returns the ringing alarms' ids, joined. It asks the scheduler, because the database may have failed. */
+function useAlarmSetKey(dependencies: ServiceDependencies): string {
+  const [alarmSetKey, setAlarmSetKey] = useState('');
   useEffect(() => {
-    const { alarmScheduler } = dependencies;
-    function update(): void {
-      const read = alarmScheduler.getRingingAlarms().then(async (alarms) => {
-        setIsRinging(alarms.length > 0);
-        // Over the lock screen, the native cover would otherwise hide the Stop alarm button.
-        if (alarms.length > 0) await alarmScheduler.confirmRingScreenVisible();
-      });
+    const { alarmScheduler, appLifecycle } = dependencies;
+    function readAlarms(): void {
+      const read = alarmScheduler
+        .getRingingAlarms()
+        .then((alarms) => setAlarmSetKey(alarms.map(({ alarmId }) => alarmId).join()));
       void logFailure(dependencies, 'getRingingAlarms', read);
     }
-    update();
-    return alarmScheduler.onAlarmStateChanged(update);
+    readAlarms();
+    const unsubscribers = [
+      alarmScheduler.onAlarmStateChanged(readAlarms),
+      appLifecycle.onChange(readAlarms),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [dependencies]);
-  return isRinging;
+  return alarmSetKey;
 }
 
 /** Scheduled alarms ring whatever has failed, so this screen can stop one. */
 export function FailureScreen({ cause, dependencies, onRetry }: FailureScreenProps): ReactElement {
   const { t } = useTranslation();
-  const isRinging = useIsSchedulerRinging(dependencies);
+  const alarmSetKey = useAlarmSetKey(dependencies);
+  const isRinging = alarmSetKey !== '';
+  useRingConfirmation(dependencies, alarmSetKey);
   function stopAlarms(): void {
     void logFailure(dependencies, 'stopRingingAlarms', stopRingingAlarms(dependencies));
   }
   return (
-    <Screen>
+    <Screen
+      footer={isRinging && <Button size="ring" label={t('app.stopAlarm')} onPress={stopAlarms} />}
+    >
       <EmptyState
         icon={ICONS[cause]}
         tone="danger"
         title={t(`app.${cause}.title`)}
         message={t(`app.${cause}.message`)}
       >
-        {isRinging && <Button size="ring" label={t('app.stopAlarm')} onPress={stopAlarms} />}
         <Button
           variant={isRinging ? 'tonal' : 'primary'}
           label={t('shared.retry')}

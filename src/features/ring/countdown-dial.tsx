@@ -29,8 +29,8 @@ export function CountdownDial({ ringingMeeting, texts, nowMs }: CountdownDialPro
   const [diameter, setDiameter] = useState(MAX_DIAMETER);
   const minHeight = 2 * STATUS_LINE_HEIGHT * useFontScale();
   const minDiameter = useIsLargeText() ? MIN_LARGE_DIAMETER : MIN_DIAMETER;
-  const { meeting, alarm } = ringingMeeting;
-  const countdown = meeting && getStartCountdown(alarm, nowMs);
+  const { alarm } = ringingMeeting;
+  const countdown = alarm.kind === 'test' ? null : getStartCountdown(alarm, nowMs);
   const { status, statusTone, title } = texts;
   return (
     <View

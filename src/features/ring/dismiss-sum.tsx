@@ -40,7 +40,7 @@ export function DismissSum({ isCompact, onDismiss }: DismissSumProps): ReactElem
   }, [shakeOffset, wrongAnswerCount]);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isCompact && styles.separated]}>
       <View style={[styles.question, isCompact && styles.compactQuestion]}>
         <Text
           variant={isCompact ? 'caption' : 'body'}
@@ -85,6 +85,8 @@ export function DismissSum({ isCompact, onDismiss }: DismissSumProps): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   container: { flexGrow: 1 },
+  // A tap that misses the last row of keys must not land on Join or Snooze.
+  separated: { paddingBottom: SPACING.sm },
   question: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, paddingBottom: SPACING.lg },
   compactQuestion: { gap: 2, paddingBottom: SPACING.sm },
   equation: {

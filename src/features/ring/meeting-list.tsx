@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RingingMeeting } from '../../domain/alarms/get-ringing-meetings';
+import { describeJoinUrl } from '../../domain/join-url/describe-join-url';
 import type { Meeting } from '../../domain/meeting';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -32,6 +33,8 @@ function MeetingCard(props: CardOptions & { ringingMeeting: RingingMeeting }): R
   const getJoinLabel = useJoinLabel();
   const { title, status, statusTone, schedule, location } = useRingTexts(ringingMeeting, nowMs);
   const { meeting } = ringingMeeting;
+  // The short Join of a dense card does not say where its link leads.
+  const link = isDense && meeting?.joinUrl ? describeJoinUrl(meeting.joinUrl) : null;
   return (
     <View
       style={[
@@ -50,8 +53,13 @@ function MeetingCard(props: CardOptions & { ringingMeeting: RingingMeeting }): R
         <Text variant={isDense ? 'button' : 'figure'} numberOfLines={isCompact ? 1 : 2}>
           {title}
         </Text>
-        <Text variant={isDense ? 'caption' : 'body'} tone="textMuted" isTabular>
-          {schedule}
+        <Text
+          variant={isDense ? 'caption' : 'body'}
+          tone="textMuted"
+          isTabular
+          numberOfLines={isCompact ? 1 : 2}
+        >
+          {[schedule, link?.serviceName ?? link?.host].filter(Boolean).join(' · ')}
         </Text>
         {!meeting?.joinUrl && location ? <LocationLine location={location} /> : null}
       </View>

@@ -28,6 +28,14 @@ async function renderRinging(scenario = {}) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('content', () => {
+  test('keeps the title of a removed meeting until the OS has stopped its alarm', async () => {
+    const app = await renderRinging();
+
+    await app.run(() => app.context.store.setState({ meetings: [] }));
+
+    expect(getRingScreen().getByText('Design review')).toBeOnTheScreen();
+  });
+
   test('shows the title, the times and the minutes until the start', async () => {
     await renderRinging();
 

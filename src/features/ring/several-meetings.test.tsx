@@ -1,5 +1,9 @@
 import { renderApp } from '../../../tests/support/render-app';
-import { dragSlider, getRingingTitles } from '../../../tests/support/ring-screen-driver';
+import {
+  dragSlider,
+  getRingingTitles,
+  getRingScreen,
+} from '../../../tests/support/ring-screen-driver';
 import { MINUTE_MS, SECOND_MS } from '../../domain/duration';
 
 const ZOOM_URL = 'https://zoom.us/j/81234567890';
@@ -19,6 +23,12 @@ test('each meeting has its own Join', async () => {
 
   expect(app.phone.linkOpener.openedUrls).toEqual([ZOOM_URL]);
   expect(getRingingTitles(app)).toEqual([]);
+});
+
+test('a dense list names the host of an unknown link', async () => {
+  await renderRinging({ meetings: [REVIEW, PLANNING], settings: { dismissMode: 'sum' } });
+
+  expect(getRingScreen().getByText('09:06 · example.org')).toBeOnTheScreen();
 });
 
 test('one drag dismisses all listed meetings', async () => {

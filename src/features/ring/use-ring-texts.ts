@@ -23,20 +23,27 @@ export function useRingTexts({ meeting, alarm }: RingingMeeting, nowMs: number):
   const { t } = useTranslation();
   const { formatDuration, formatRelativeDay, formatTimeRange } = useFormatters();
   const timeZone = useAppState((state) => state.timeZone);
-  if (meeting === null) {
+  if (alarm.kind === 'test') {
     const [title, schedule] = [t('notifications.test.title'), t('notifications.test.body')];
     return { title, schedule, status: null, statusTone: 'accent', location: null };
   }
 
+  // A cancelled meeting leaves the state before the OS has stopped its alarm.
+  const { title, startMs, endMs, location } = meeting ?? {
+    title: alarm.title,
+    startMs: alarm.meetingStartMs,
+    endMs: null,
+    location: null,
+  };
   const { phase, minuteCount } = getStartCountdown(alarm, nowMs);
-  const day = getLocalDay(meeting.startMs, timeZone);
-  const timeRange = formatTimeRange(meeting.startMs, meeting.endMs);
+  const day = getLocalDay(startMs, timeZone);
+  const timeRange = formatTimeRange(startMs, endMs);
   const isToday = day === getLocalDay(nowMs, timeZone);
   return {
-    title: meeting.title || t('shared.untitledMeeting'),
+    title: title || t('shared.untitledMeeting'),
     status: t(`ring.status.${phase}`, { duration: formatDuration(minuteCount, 'long') }),
     statusTone: phase === 'started' ? 'warning' : 'accent',
     schedule: isToday ? timeRange : `${formatRelativeDay(day, nowMs)}, ${timeRange}`,
-    location: LINK_PATTERN.test(meeting.location ?? '') ? null : meeting.location,
+    location: LINK_PATTERN.test(location ?? '') ? null : location,
   };
 }
