@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { connectCalendar, type ConnectErrorCode } from '../../services/sync/connect-calendar';
 import { showToast } from '../../ui/toast';
@@ -33,7 +34,13 @@ export function useConnectCalendar({ showsToast = true } = {}): CalendarConnecti
       // A grant that is rejected directly after the sign-in lacks the calendar scope.
       const code = result.code === 'reconnect' ? 'accessDenied' : result.code;
       setErrorCode(code);
-      if (showsToast) showToast({ type: 'error', message: getErrorText(code) });
+      const message = getErrorText(code);
+      if (showsToast) {
+        showToast({ type: 'error', message });
+      } else {
+        // A native screen reader does not announce the caller's inline message.
+        AccessibilityInfo.announceForAccessibility(message);
+      }
     }
     return result.type === 'connected';
   }

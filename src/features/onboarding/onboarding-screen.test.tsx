@@ -28,6 +28,16 @@ describe('sign-in step', () => {
     expect(screen.getByLabelText('Step 2 of 3')).toBeOnTheScreen();
   });
 
+  test('opens the permissions once on a double tap', async () => {
+    const app = await launchApp();
+    const skipButton = screen.getByLabelText('Skip sign-in');
+    await app.run(() => [skipButton, skipButton].forEach((button) => button.props.onClick({})));
+
+    await app.press('Back');
+
+    expect(screen.getByLabelText('Step 1 of 3')).toBeOnTheScreen();
+  });
+
   test('is busy until the account is known', async () => {
     const app = await launchApp();
     app.phone.google.holdResponses();

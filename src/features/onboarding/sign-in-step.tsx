@@ -8,6 +8,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { ListRow } from '../../ui/list-row';
+import { GoogleSignInButton } from '../account/google-sign-in-button';
 import { useConnectCalendar } from '../account/use-connect-calendar';
 import { useAppState } from '../app-state/use-app-state';
 import { useServices } from '../app-state/use-services';
@@ -51,11 +52,7 @@ function SignInActions(): ReactElement {
   return (
     <>
       {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
-      <Button
-        label={t(isConnecting ? 'onboarding.signIn.pending' : 'onboarding.signIn.start')}
-        isLoading={isConnecting}
-        onPress={() => void signIn()}
-      />
+      <GoogleSignInButton isLoading={isConnecting} onPress={() => void signIn()} />
       <Button
         label={t('onboarding.signIn.skip')}
         variant="plain"

@@ -7,8 +7,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Moon from 'lucide-react-native/icons/moon';
-import Pause from 'lucide-react-native/icons/pause';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -27,7 +27,7 @@ export const CHECK_ICONS: Record<ProblemId, LucideIcon> = {
   doNotDisturbMode: CircleMinus,
   battery: BatteryMedium,
   allAlarmsOff: BellOff,
-  paused: Pause,
+  paused: CirclePause,
   scheduling: AlarmClockOff,
   notificationFallback: VolumeX,
   reconnect: Calendar,

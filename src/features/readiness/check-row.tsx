@@ -26,6 +26,8 @@ export interface CheckAction {
   label: string;
   onPress: () => void;
   isLoading?: boolean;
+  /** Defaults to tonal. */
+  variant?: 'primary' | 'tonal';
 }
 
 interface CheckRowProps {
@@ -80,8 +82,8 @@ export function CheckRow(props: CheckRowProps): ReactElement {
         </View>
         {action && (
           <Button
-            {...action}
             variant="tonal"
+            {...action}
             size="small"
             accessibilityLabel={t('readiness.actionLabel', {
               action: action.label,

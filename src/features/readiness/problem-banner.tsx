@@ -17,7 +17,10 @@ function FixableBanner({ id, severity }: Problem): ReactElement {
   const { t } = useTranslation();
   const { label, onPress, isLoading } = useFixAction(id);
   const action = EXPLAINED_IDS.includes(id)
-    ? { label: t('readiness.actions.details'), onPress: () => router.push('/settings/readiness') }
+    ? {
+        label: t('readiness.actions.details'),
+        onPress: () => router.navigate('/settings/readiness'),
+      }
     : { label: SELF_LABELLED_IDS.includes(id) ? label : t('readiness.actions.fix'), onPress };
   return (
     <Banner

@@ -38,7 +38,7 @@ export function ReadinessCard(): ReactElement {
           problem ? `readiness.problems.${problem.id}.title` : 'readiness.summary.allGranted',
         )}
         explanationTone={problem?.severity}
-        onPress={() => router.push('/settings/readiness')}
+        onPress={() => router.navigate('/settings/readiness')}
         trailing={
           isButtonInline && (
             <Button label={testLabel} variant="tonal" size="small" onPress={startTest} />

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/button';
 import { Group } from '../../ui/group';
-import { Icon } from '../../ui/icon';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { useBackNavigation } from '../app-shell/use-back-navigation';
 import { ConditionGroup } from './condition-group';
 import { PermissionGroup } from './permission-group';
 import { ProblemRow } from './problem-row';
+import { ReadinessSummary } from './readiness-summary';
 import { ScheduleGroup } from './schedule-group';
 import { TestAlarmCountdown } from './test-alarm-countdown';
 import { useReadiness } from './use-readiness';
@@ -29,7 +28,8 @@ function TestAlarmControl(): ReactElement {
 /** The problems come first, each with its fix. Every check follows, passing or not. */
 export function ReadinessScreen(): ReactElement {
   const { t } = useTranslation();
-  const { problems, tone, icon } = useReadiness();
+  const readiness = useReadiness();
+  const { problems } = readiness;
   return (
     <Screen
       title={t('readiness.title')}
@@ -37,17 +37,7 @@ export function ReadinessScreen(): ReactElement {
       footer={<TestAlarmControl />}
     >
       <Group>
-        <ListRow
-          leading={<Icon icon={icon} size={34} tone={tone} />}
-          title={t(`readiness.summary.${tone === 'success' ? 'ready' : tone}`)}
-          titleTone={tone}
-          titleWeight="semibold"
-          explanation={
-            tone === 'success'
-              ? t('readiness.summary.readyExplanation')
-              : t('readiness.summary.problemCount', { count: problems.length })
-          }
-        />
+        <ReadinessSummary {...readiness} />
         {problems.map((problem) => (
           <ProblemRow key={problem.id} {...problem} />
         ))}

@@ -28,6 +28,7 @@ export function useAccessAction(): (target: AccessTarget) => CheckAction {
 
   return (target) => ({
     label: t(states[target] === 'notAsked' ? 'readiness.actions.allow' : 'shared.openSettings'),
+    variant: states[target] === 'notAsked' ? 'primary' : 'tonal',
     onPress: () => void requestAccess(target),
   });
 }

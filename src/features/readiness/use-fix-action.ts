@@ -62,7 +62,7 @@ export function useFixAction(problemId: ProblemId): CheckAction {
     case 'shortHorizon':
       return {
         label: t('readiness.actions.chooseMeetings'),
-        onPress: () => router.push('/settings/filters'),
+        onPress: () => router.navigate('/settings/filters'),
       };
     case 'allAlarmsOff':
       return {

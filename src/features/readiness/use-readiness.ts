@@ -5,7 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { getProblems, type Problem } from '../../domain/get-problems';
 import { useAppState } from '../app-state/use-app-state';
 
-interface Readiness {
+export interface Readiness {
   /** The most serious first. */
   problems: Problem[];
   tone: Problem['severity'] | 'success';
