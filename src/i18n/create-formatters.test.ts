@@ -30,11 +30,28 @@ test.each([
   expect(buildFormatters().formatDayAndTime(NOW_MS + dayCount * DAY_MS, NOW_MS)).toBe(expected);
 });
 
+test.each([
+  ['2027-12-31', /^Fri,? 31 Dec$/],
+  ['2028-01-01', /^Sat,? 1 Jan 2028$/],
+])('names the year of %s only if it is not the current one', (date, expected) => {
+  expect(buildFormatters().formatDate(Date.parse(date) / DAY_MS, NOW_MS)).toMatch(expected);
+});
+
 test('makes the Spanish preposition agree with the hour', () => {
   const formatters = buildFormatters({ language: 'es' });
 
   expect(formatters.formatAtTime(NOW_MS - 8 * HOUR_MS)).toBe('a la 01:00');
   expect(formatters.formatAtTime(NOW_MS)).toBe('a las 09:00');
+});
+
+test.each([
+  ['00:00', -9, 'à 00:00'],
+  ['01:00', -8, 'à 01:00'],
+  ['02:00', -7, 'às 02:00'],
+])('makes the Portuguese preposition agree with %s', (_time, hourCount, expected) => {
+  const formatters = buildFormatters({ language: 'pt' });
+
+  expect(formatters.formatAtTime(NOW_MS + hourCount * HOUR_MS)).toBe(expected);
 });
 
 test.each([

@@ -14,6 +14,13 @@ interface FormatterOptions {
   timeZone: TimeZone;
 }
 
+const DATE_OPTIONS = {
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+} as const;
+
+type DateStyle = keyof typeof DATE_OPTIONS;
+
 /** `...Ms` parameters are instants. They are converted to wall-clock values and read in UTC. */
 export interface Formatters extends DurationFormatters {
   languageTag: string;
@@ -26,15 +33,15 @@ export interface Formatters extends DurationFormatters {
   formatTimeRange(startMs: number, endMs: number | null): string;
   /** "Tue 12 Jan". */
   formatShortDate(day: LocalDay): string;
-  /** "Tuesday 12 January". */
-  formatLongDate(day: LocalDay): string;
-  /** "Today", "Tomorrow", "Yesterday", or else the capitalized date. */
-  formatRelativeDay(day: LocalDay, nowMs: number, dateStyle?: 'short' | 'long'): string;
+  /** "Tue 12 Jan" or "Tuesday 12 January", with the year if it is not that of `nowMs`. */
+  formatDate(day: LocalDay, nowMs: number, dateStyle?: DateStyle): string;
+  /** "Today", "Tomorrow", "Yesterday", or else the capitalized result of `formatDate`. */
+  formatRelativeDay(day: LocalDay, nowMs: number, dateStyle?: DateStyle): string;
   /** "at 15:00", for use inside a sentence. */
   formatAtTime(atMs: number): string;
   /** "on Tue 12 Jan at 15:00", for use inside a sentence. */
   formatDateAndTime(atMs: number): string;
-  /** "today at 15:00", "tomorrow at 15:00", "yesterday at 15:00", or as `formatDateAndTime`. */
+  /** "today at 15:00", "tomorrow at 15:00", "yesterday at 15:00", or "on" and `formatDate`. */
   formatDayAndTime(atMs: number, nowMs: number): string;
 }
 
@@ -56,6 +63,10 @@ function createWallClockFormat(
   };
 }
 
+function getYear(day: LocalDay): number {
+  return new Date(day * DAY_MS).getUTCFullYear();
+}
+
 export function createFormatters(options: FormatterOptions): Formatters {
   const { t, language, localePreferences, timeZone } = options;
   const { uses24HourClock } = localePreferences;
@@ -66,8 +77,12 @@ export function createFormatters(options: FormatterOptions): Formatters {
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   });
   const dateFormats = {
-    short: createWallClockFormat(languageTag, { weekday: 'short', day: 'numeric', month: 'short' }),
-    long: createWallClockFormat(languageTag, { weekday: 'long', day: 'numeric', month: 'long' }),
+    short: createWallClockFormat(languageTag, DATE_OPTIONS.short),
+    long: createWallClockFormat(languageTag, DATE_OPTIONS.long),
+  };
+  const dateFormatsWithYear = {
+    short: createWallClockFormat(languageTag, { ...DATE_OPTIONS.short, year: 'numeric' }),
+    long: createWallClockFormat(languageTag, { ...DATE_OPTIONS.long, year: 'numeric' }),
   };
 
   function formatMinuteOfDay(minuteOfDay: number): string {
@@ -82,6 +97,11 @@ export function createFormatters(options: FormatterOptions): Formatters {
     return dateFormats.short(day * DAY_MS);
   }
 
+  function formatDate(day: LocalDay, nowMs: number, dateStyle: DateStyle = 'short'): string {
+    const isCurrentYear = getYear(day) === getYear(getLocalDay(nowMs, timeZone));
+    return (isCurrentYear ? dateFormats : dateFormatsWithYear)[dateStyle](day * DAY_MS);
+  }
+
   function formatAtTime(atMs: number): string {
     const hour = Math.floor(getMinuteOfDay(atMs, timeZone) / 60);
     // The preposition agrees with the spoken hour: Spanish "a la 1:00", but "a las 2:00".
@@ -89,8 +109,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
     return t('shared.atTime', { count, time: formatTime(atMs) });
   }
 
-  function formatDateAndTime(atMs: number): string {
-    const date = formatShortDate(getLocalDay(atMs, timeZone));
+  function joinDateAndTime(date: string, atMs: number): string {
     return t('shared.dayAndTime.date', { date, atTime: formatAtTime(atMs) });
   }
 
@@ -102,20 +121,21 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatMinuteOfDay,
     formatShortDate,
     formatAtTime,
-    formatDateAndTime,
-    formatLongDate: (day) => dateFormats.long(day * DAY_MS),
+    formatDate,
+    formatDateAndTime: (atMs) =>
+      joinDateAndTime(formatShortDate(getLocalDay(atMs, timeZone)), atMs),
     formatTimeRange: (startMs, endMs) =>
       endMs === null ? formatTime(startMs) : `${formatTime(startMs)} – ${formatTime(endMs)}`,
-    formatRelativeDay(day, nowMs, dateStyle = 'short') {
+    formatRelativeDay(day, nowMs, dateStyle) {
       const dayName = DAY_NAMES_BY_DISTANCE.get(day - getLocalDay(nowMs, timeZone));
       if (dayName !== undefined) return t(`shared.day.${dayName}`);
-      const date = dateFormats[dateStyle](day * DAY_MS);
+      const date = formatDate(day, nowMs, dateStyle);
       return date.charAt(0).toUpperCase() + date.slice(1);
     },
     formatDayAndTime(atMs, nowMs) {
-      const distanceDays = getLocalDay(atMs, timeZone) - getLocalDay(nowMs, timeZone);
-      const dayName = DAY_NAMES_BY_DISTANCE.get(distanceDays);
-      if (dayName === undefined) return formatDateAndTime(atMs);
+      const day = getLocalDay(atMs, timeZone);
+      const dayName = DAY_NAMES_BY_DISTANCE.get(day - getLocalDay(nowMs, timeZone));
+      if (dayName === undefined) return joinDateAndTime(formatDate(day, nowMs), atMs);
       return t(`shared.dayAndTime.${dayName}`, { atTime: formatAtTime(atMs) });
     },
   };
