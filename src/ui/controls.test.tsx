@@ -1,5 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import { useState } from 'react';
 import { Pressable } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -13,7 +14,7 @@ import { SwitchRow } from './switch-row';
 import { Text } from './text';
 import { FontScaleContext } from './theme/font-scale';
 import { ThemeProvider } from './theme/theme-provider';
-import { showToast, ToastHost } from './toast';
+import { hideToast, showToast, ToastHost } from './toast';
 
 function FakePicker({ onChange }) {
   return <Pressable role="button" aria-label="Pick" onPress={() => onChange(60_000)} />;
@@ -108,6 +109,49 @@ test('a toast runs its action', async () => {
   await pressButton('Copy');
 
   expect(actions).toEqual(['copy']);
+});
+
+describe('a toast shown while a sheet is open', () => {
+  function OpenSheet() {
+    const [isVisible, setIsVisible] = useState(true);
+    return (
+      <Sheet
+        isVisible={isVisible}
+        title="Tone"
+        closeLabel="Close"
+        onClose={() => setIsVisible(false)}
+      />
+    );
+  }
+
+  beforeEach(async () => {
+    await renderControl(
+      <>
+        <ToastHost />
+        <OpenSheet />
+      </>,
+    );
+    await act(() => showToast({ type: 'error', message: 'Not saved' }));
+  });
+
+  test('appears inside the modal', () => {
+    expect(within(screen.getByLabelText('Tone')).getByText('Not saved')).toBeOnTheScreen();
+  });
+
+  test('stays after the sheet closes', async () => {
+    await pressButton('Close');
+
+    expect(screen.queryByText('Tone')).toBeNull();
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  });
+
+  test('does not return after it was hidden', async () => {
+    await act(() => hideToast());
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Not saved')).toBeNull();
+  });
 });
 
 describe('DateTimePickerSheet', () => {

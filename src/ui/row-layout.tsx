@@ -12,6 +12,8 @@ const ICON_COLUMN_WIDTH = 46;
 export interface RowProps extends RowContentProps {
   /** A control beside the row. It is a sibling of the pressable area, never nested in it. */
   trailing?: ReactNode;
+  /** At 100% text, `trailing` moves below the title rather than leave it less than this. */
+  minTitleWidth?: number;
   isDisabled?: boolean;
   accessibilityLabel?: string;
   testID?: string;
@@ -29,6 +31,7 @@ interface RowLayoutProps extends RowProps {
 /** The layout that ListRow, SwitchRow and RadioRow share. */
 export function RowLayout({
   trailing,
+  minTitleWidth = MIN_TITLE_WIDTH,
   isDisabled,
   accessibilityLabel,
   testID,
@@ -38,7 +41,7 @@ export function RowLayout({
   const themedStyles = useStyles();
   const fontScale = useFontScale();
   const flexBasis =
-    MIN_TITLE_WIDTH * fontScale + (contentProps.icon ? ICON_COLUMN_WIDTH : 0) + SPACING.lg;
+    minTitleWidth * fontScale + (contentProps.icon ? ICON_COLUMN_WIDTH : 0) + SPACING.lg;
   const mainStyle = [styles.main, { flexBasis }, Boolean(trailing) && styles.mainBesideTrailing];
   const isTall = useIsLargeText() || contentProps.explanation !== undefined;
   const content = <RowContent {...contentProps} />;

@@ -10,6 +10,8 @@ import { SPACING } from './theme/metrics';
 interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Separates the footer from the content, for a footer that looks like content. */
+  hasFooterDivider?: boolean;
   /** False for a screen with its own list, which then applies the margins and the bottom inset. */
   isScrollable?: boolean;
   scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
@@ -18,6 +20,7 @@ interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
 
 export function Screen({
   footer,
+  hasFooterDivider = false,
   isScrollable = true,
   scrollRef,
   testID,
@@ -48,7 +51,11 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, hasFooterDivider && styles.dividedFooter, bottomPadding]}>
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoider>
     </View>
   );
@@ -64,4 +71,10 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SPACING.md,
   },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  dividedFooter: {
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    paddingTop: SPACING.md,
+  },
 }));

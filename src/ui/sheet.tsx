@@ -15,6 +15,7 @@ import { ModalSuspensionContext } from './modal-suspension-context';
 import { Text } from './text';
 import { createThemedStyles } from './theme/create-themed-styles';
 import { RADII, SPACING, TRANSITION_MS } from './theme/metrics';
+import { ModalToastHost } from './toast';
 
 const ENTRY_DISTANCE = 64;
 
@@ -45,6 +46,7 @@ export function Sheet({
       onRequestClose={panelProps.onClose}
     >
       <SheetPanel {...panelProps} />
+      {isVisible && <ModalToastHost />}
     </Modal>
   );
 }

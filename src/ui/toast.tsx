@@ -1,11 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfigParams,
+  type ToastProps,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 
 import { MessageBar, type MessageAction } from './message-bar';
 import { SPACING, TRANSITION_MS } from './theme/metrics';
@@ -60,15 +64,36 @@ function renderToast({ props, isVisible }: ToastConfigParams<ToastRequest>): Rea
 const TOAST_CONFIG = { message: renderToast, success: (): null => null };
 
 /** Mount it once, as the last child of the root view. */
-export function ToastHost(): ReactElement {
+export function ToastHost(listeners: Pick<ToastProps, 'onShow' | 'onHide'>): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
     <Toast
+      {...listeners}
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={insets.bottom + FOOTER_CLEARANCE}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : TRANSITION_MS }}
+    />
+  );
+}
+
+/**
+ * A Modal covers the root host, so it needs its own, which takes over while it is mounted. A toast
+ * that is still visible when it unmounts continues on the root host.
+ */
+export function ModalToastHost(): ReactElement {
+  const visibleToastRef = useRef<ToastShowParams | null>(null);
+  useEffect(
+    () => () => {
+      if (visibleToastRef.current !== null) Toast.show(visibleToastRef.current);
+    },
+    [],
+  );
+  return (
+    <ToastHost
+      onShow={(params) => (visibleToastRef.current = params)}
+      onHide={() => (visibleToastRef.current = null)}
     />
   );
 }
