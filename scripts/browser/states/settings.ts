@@ -71,6 +71,14 @@ export const SETTINGS_STATES: ScreenState[] = [
     scenario: { hasSampleCalendar: true, platform: 'ios', settings: { dismissMode: 'sum' } },
     steps: (app) => scrollToTop(app, app.t('settings.sound.title')),
   },
+  {
+    ...CONNECTED,
+    name: 'long-address',
+    setUp: ({ context }) =>
+      context.store.setState(({ account }) => ({
+        account: account && { ...account, email: 'alexandra.meyer@corp.example.com' },
+      })),
+  },
   { ...CONNECTED, name: 'signed-out', scenario: {} },
   { ...CONNECTED, name: 'not-configured', scenario: { isSignInConfigured: false } },
   {
@@ -112,6 +120,16 @@ export const SETTINGS_STATES: ScreenState[] = [
     setUp: ({ phone }) => (phone.tonePlayer.isFailing = true),
     steps: previewChime,
     expectedErrors: [/Preview of toneId t2 failed/],
+  },
+  {
+    ...CONNECTED,
+    name: 'tone-save-failed',
+    setUp: ({ phone }) => void phone.sqlite.run('PRAGMA query_only = ON'),
+    steps: async (app) => {
+      await app.press(app.t('settings.tone.label'));
+      await app.press(app.t('settings.tone.t2.name'));
+    },
+    expectedErrors: [/Write failed/],
   },
   { ...CONNECTED, name: 'vibration', steps: (app) => app.press(app.t('settings.vibration.label')) },
   { ...CONNECTED, name: 'theme', steps: (app) => app.press(app.t('settings.theme.label')) },

@@ -8,6 +8,7 @@ import { summarizeSync } from '../../domain/sync/sync-policy';
 import { useFormatters } from '../../i18n/i18n-provider';
 import { Banner } from '../../ui/banner';
 import { Group } from '../../ui/group';
+import { Note } from '../../ui/note';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/theme-provider';
@@ -41,9 +42,7 @@ export function CalendarList(): ReactElement {
 
   return (
     <>
-      <Text variant="label" tone="textMuted" style={styles.intro}>
-        {t('settings.calendars.intro')}
-      </Text>
+      <Note variant="label" text={t('settings.calendars.intro')} />
       {!isOnline && <Banner tone="neutral" icon={WifiOff} message={t('settings.sync.offline')} />}
       {needsReconnect && (
         <Banner
@@ -87,7 +86,6 @@ export function CalendarList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  intro: { paddingHorizontal: SPACING.xs },
   loading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,6 +9,7 @@ import { summarizeFilters } from '../../domain/filters/summarize-filters';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { Note } from '../../ui/note';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/theme/font-scale';
@@ -27,7 +28,7 @@ export function FilterSummaryCard(): ReactElement {
 
   function openMeeting(meetingId: string): void {
     setIsOpen(false);
-    router.push({ pathname: '/meeting/[id]', params: { id: meetingId } });
+    router.navigate({ pathname: '/meeting/[id]', params: { id: meetingId } });
   }
 
   return (
@@ -57,9 +58,7 @@ export function FilterSummaryCard(): ReactElement {
         closeLabel={t('shared.close')}
         onClose={() => setIsOpen(false)}
       >
-        <Text variant="label" tone="textMuted" style={styles.hint}>
-          {t('filters.summary.hint')}
-        </Text>
+        <Note variant="label" text={t('filters.summary.hint')} />
         <SilencedMeetingList silencedMeetings={silencedMeetings} onOpenMeeting={openMeeting} />
       </Sheet>
     </Card>
@@ -74,5 +73,4 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
   texts: { flexGrow: 1, flexShrink: 1 },
-  hint: { paddingHorizontal: SPACING.xs },
 });

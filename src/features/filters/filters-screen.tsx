@@ -1,13 +1,11 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type ScrollView } from 'react-native';
+import { Keyboard, View, type ScrollView } from 'react-native';
 
+import { Note } from '../../ui/note';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/theme/font-scale';
-import { SPACING } from '../../ui/theme/metrics';
 import { useBackNavigation } from '../app-shell/use-back-navigation';
-import { useAppState } from '../app-state/use-app-state';
 import { useSettingsForm } from '../settings/use-settings-form';
 import { FilterSummaryCard } from './filter-summary-card';
 import { FilterSwitchGroups } from './filter-switch-groups';
@@ -21,32 +19,31 @@ export function FiltersScreen(): ReactElement {
   const isLargeText = useIsLargeText();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isTyping, setIsTyping] = useState(false);
-  const keywordCount = useAppState((state) => state.settings.silencedKeywords.length);
+  const [keywordGroupHeight, setKeywordGroupHeight] = useState(0);
 
-  // The keyword field ends the page. The keyboard or a new row of chips would push it out of view.
+  // The keyword field ends the page. The keyboard, more chips or an error would push it out of view.
   useEffect(() => {
     if (!isTyping) return;
     const scrollToField = (): void => scrollRef.current?.scrollToEnd({ animated: false });
     scrollToField();
     const subscription = Keyboard.addListener('keyboardDidShow', scrollToField);
     return () => subscription.remove();
-  }, [isTyping, keywordCount]);
+  }, [isTyping, keywordGroupHeight]);
 
   return (
     <Screen
       title={t('filters.title')}
       navigation={navigation}
       scrollRef={scrollRef}
+      hasFooterDivider
       footer={!isLargeText && <FilterSummaryCard />}
     >
       {isLargeText && <FilterSummaryCard />}
-      <Text variant="label" tone="textMuted" style={styles.intro}>
-        {t('filters.intro')}
-      </Text>
+      <Note variant="label" text={t('filters.intro')} />
       <FilterSwitchGroups form={form} />
-      <KeywordGroup form={form} onFocusChange={setIsTyping} />
+      <View onLayout={(event) => setKeywordGroupHeight(event.nativeEvent.layout.height)}>
+        <KeywordGroup form={form} onFocusChange={setIsTyping} />
+      </View>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ intro: { paddingHorizontal: SPACING.xs } });

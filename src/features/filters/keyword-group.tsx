@@ -8,7 +8,7 @@ import { KEYWORD_LIMITS } from '../../domain/filters/add-keywords';
 import { Chip } from '../../ui/chip';
 import { Group } from '../../ui/group';
 import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
+import { Note } from '../../ui/note';
 import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme/metrics';
 import type { SettingsFormProps } from '../settings/use-settings-form';
@@ -27,9 +27,7 @@ export function KeywordGroup({ form, onFocusChange }: KeywordGroupProps): ReactE
   return (
     <Group title={t('filters.keywords.title')}>
       <View style={styles.content}>
-        <Text variant="caption" tone="textMuted" style={styles.explanation}>
-          {t('filters.keywords.explanation', KEYWORD_LIMITS)}
-        </Text>
+        <Note text={t('filters.keywords.explanation', KEYWORD_LIMITS)} />
         {keywords.length > 0 && (
           <View style={styles.chips}>
             {keywords.map((keyword) => (
@@ -78,6 +76,5 @@ export function KeywordGroup({ form, onFocusChange }: KeywordGroupProps): ReactE
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, padding: SPACING.md },
-  explanation: { paddingHorizontal: SPACING.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -25,7 +25,7 @@ export function AlarmBanner({ status }: { status: AlarmStatus }): ReactElement |
         message={t('meeting.schedulingError.message')}
         action={{
           label: t('meeting.schedulingError.action'),
-          onPress: () => router.push('/settings/readiness'),
+          onPress: () => router.navigate('/settings/readiness'),
         }}
       />
     );

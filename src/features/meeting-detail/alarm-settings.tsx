@@ -9,14 +9,14 @@ import { StyleSheet, View } from 'react-native';
 import type { AlarmInputs } from '../../domain/alarms/alarm-inputs';
 import type { OverrideScope } from '../../domain/alarms/apply-overrides';
 import { getScopeChoices } from '../../domain/alarms/get-scope-choices';
-import { NO_OVERRIDES, type AlarmOverrides, type Meeting } from '../../domain/meeting';
+import type { AlarmOverrides, Meeting } from '../../domain/meeting';
 import { useFormatters } from '../../i18n/i18n-provider';
 import { setAlarmOverrides } from '../../services/meetings/set-alarm-overrides';
 import { Group } from '../../ui/group';
 import { ListRow } from '../../ui/list-row';
+import { Note } from '../../ui/note';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SwitchRow } from '../../ui/switch-row';
-import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useRunWrite } from '../app-state/use-run-write';
 import { useServices } from '../app-state/use-services';
@@ -60,7 +60,16 @@ export function AlarmSettings({ meeting, inputs }: AlarmSettingsProps): ReactEle
     void runWrite(setAlarmOverrides(services, meeting.id, patch, scope));
   }
 
-  const scopeNote = scopeText !== undefined && <SheetNote text={scopeText} />;
+  /** A series patch also clears the same fields of the open meeting, so it omits unset fields. */
+  function removeOverrides(): void {
+    saveOverrides({
+      ...(alarmEnabled.override !== null && { alarmEnabled: null }),
+      ...(offsetMin.override !== null && { offsetMin: null }),
+      ...(snoozeCount.override !== null && { snoozeCountOverride: null }),
+    });
+  }
+
+  const scopeNote = scopeText !== undefined && <Note text={scopeText} />;
   return (
     <>
       <Group
@@ -105,7 +114,7 @@ export function AlarmSettings({ meeting, inputs }: AlarmSettingsProps): ReactEle
             titleTone="accent"
             titleWeight="medium"
             hasChevron={false}
-            onPress={() => saveOverrides(NO_OVERRIDES)}
+            onPress={removeOverrides}
           />
         )}
       </Group>
@@ -128,22 +137,13 @@ export function AlarmSettings({ meeting, inputs }: AlarmSettingsProps): ReactEle
         onChange={(value) => saveOverrides({ snoozeCountOverride: value })}
         onClose={() => setOpenSheet(null)}
       >
-        <SheetNote text={t('meeting.settings.snoozeHelp')} />
+        <Note text={t('meeting.settings.snoozeHelp')} />
         {scopeNote}
       </SnoozeCountSheet>
     </>
   );
 }
 
-function SheetNote({ text }: { text: string }): ReactElement {
-  return (
-    <Text variant="caption" tone="textMuted" style={styles.note}>
-      {text}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   scope: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  note: { paddingHorizontal: SPACING.xs },
 });

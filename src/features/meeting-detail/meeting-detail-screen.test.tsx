@@ -52,6 +52,16 @@ describe('a synced meeting', () => {
     expect(screen.queryByText(/^(Edit|Delete meeting)$/)).toBeNull();
   });
 
+  test('names both days if it rings on the day before its start', async () => {
+    await openFirstMeeting({
+      events: [{ ...EVENT, startsInMin: 1500 }],
+      settings: { defaultOffsetMin: 1440 },
+    });
+
+    expect(screen.getByText('Rings · Today')).toBeOnTheScreen();
+    expect(screen.getByText('Starts · Tomorrow')).toBeOnTheScreen();
+  });
+
   test('opens its link with Join', async () => {
     const app = await openFirstMeeting({ events: [EVENT] });
 
@@ -183,6 +193,17 @@ describe('a recurring meeting', () => {
     await app.press('Use my defaults');
 
     expect(getRingTimes(app)).toEqual(['09:55', '10:55']);
+  });
+
+  test('keeps its own switch when the offset of the series is reset', async () => {
+    const app = await openFirstMeeting({ events: SERIES });
+    await pressSwitch(app);
+    await app.press('Whole series');
+    await selectOffset(app, '15 minutes before');
+
+    await app.press('Use my defaults');
+
+    expect(getRingTimes(app)).toEqual(['10:55']);
   });
 });
 

@@ -12,6 +12,7 @@ import { useFormatters } from '../../i18n/i18n-provider';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme/font-scale';
 import { SPACING } from '../../ui/theme/metrics';
 import { useAppState } from '../app-state/use-app-state';
 
@@ -55,7 +56,8 @@ export function MeetingHeading({ meeting }: { meeting: Meeting }): ReactElement 
   const isNow = useAppState((state) => isInProgress(meeting, state.nowMs, state.timeZone));
   const timeText = useTimeText(meeting);
   const { source, seriesKey, title, location, joinUrl } = meeting;
-  const isLocationLong = (location?.length ?? 0) > MAX_INLINE_LOCATION_LENGTH;
+  const isLocationStacked =
+    useIsLargeText() || (location?.length ?? 0) > MAX_INLINE_LOCATION_LENGTH;
   return (
     <View style={styles.heading}>
       <View style={styles.source}>
@@ -77,7 +79,10 @@ export function MeetingHeading({ meeting }: { meeting: Meeting }): ReactElement 
         {title || t('shared.untitledMeeting')}
       </Text>
       <Text tone="textMuted" selectable>
-        {joinParts([timeText, location !== joinUrl && location], isLocationLong ? '\n' : undefined)}
+        {joinParts(
+          [timeText, location !== joinUrl && location],
+          isLocationStacked ? '\n' : undefined,
+        )}
       </Text>
     </View>
   );

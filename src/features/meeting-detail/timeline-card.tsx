@@ -73,17 +73,21 @@ export function TimelineCard({ meeting, status, ringAtMs }: TimelineCardProps): 
   const isActive = phase.type === 'scheduled' || phase.type === 'ringing';
   const lineTone = isActive ? 'accent' : 'divider';
   const leadMin = Math.ceil((startMs - ringAtMs) / MINUTE_MS);
-  const ringDay = getLocalDay(ringAtMs, timeZone);
+  const showsDays =
+    phase.type === 'scheduled' &&
+    getLocalDay(ringAtMs, timeZone) !== getLocalDay(startMs, timeZone);
 
-  function getRingCaption(): string {
-    if (phase.type !== 'scheduled') return getStatusText(meeting, status);
-    const caption = t(`meeting.timeline.${phase.kind === 'primary' ? 'rings' : 'ringsAgain'}`);
-    const isStartDay = ringDay === getLocalDay(startMs, timeZone);
-    return isStartDay ? caption : `${caption} · ${formatRelativeDay(ringDay, nowMs)}`;
+  function getCaption(key: 'rings' | 'ringsAgain' | 'starts' | 'started', atMs: number): string {
+    const caption = t(`meeting.timeline.${key}`);
+    if (!showsDays) return caption;
+    return `${caption} · ${formatRelativeDay(getLocalDay(atMs, timeZone), nowMs)}`;
   }
 
-  const ringCaption = getRingCaption();
-  const startCaption = t(`meeting.timeline.${startMs <= nowMs ? 'started' : 'starts'}`);
+  const ringCaption =
+    phase.type === 'scheduled'
+      ? getCaption(phase.kind === 'primary' ? 'rings' : 'ringsAgain', ringAtMs)
+      : getStatusText(meeting, status);
+  const startCaption = getCaption(startMs <= nowMs ? 'started' : 'starts', startMs);
   const ringLabel =
     phase.type === 'silent' ? ringCaption : `${ringCaption} ${formatTime(ringAtMs)}`;
   return (
@@ -123,7 +127,7 @@ export function TimelineCard({ meeting, status, ringAtMs }: TimelineCardProps): 
         >
           {ringCaption}
         </Text>
-        <Text variant="caption" tone="textMuted">
+        <Text variant="caption" tone="textMuted" align="right" style={styles.startCaption}>
           {startCaption}
         </Text>
       </View>
@@ -143,5 +147,6 @@ const styles = StyleSheet.create({
   line: { flex: 1 },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.lg },
   shrinking: { flexShrink: 1 },
+  startCaption: { maxWidth: '50%' },
   struck: { textDecorationLine: 'line-through' },
 });

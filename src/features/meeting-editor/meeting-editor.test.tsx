@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../tests/support/render-app';
+import { AppRoot } from '../../app-root';
 
 const MINUTE_MS = 60_000;
 
@@ -155,6 +156,36 @@ describe('validation', () => {
 
     expect(screen.getByDisplayValue('https://zoom.us/j/84512093377')).toBeOnTheScreen();
   });
+});
+
+test('shows the year of a date in another year', async () => {
+  const app = await openNewMeeting();
+
+  await app.press(/^Date, /);
+  await app.pickDate('2028-01-12');
+
+  expect(screen.getByLabelText(/^Date, .*2028$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Rings on .*2028 at 09:25$/)).toBeOnTheScreen();
+});
+
+test('keeps the input while an alarm interrupts it', async () => {
+  const app = await openNewMeeting({
+    meetings: [{ title: 'Stand-up', startsInMin: 6 }],
+    settings: { dismissMode: 'tap' },
+  });
+  await app.advance(MINUTE_MS);
+
+  await app.press('Dismiss');
+
+  expect(screen.getByDisplayValue('Dentist')).toBeOnTheScreen();
+});
+
+test('keeps the input when the entry renders the app again', async () => {
+  const app = await openNewMeeting();
+
+  await screen.rerender(<AppRoot dependencies={app.dependencies} />);
+
+  expect(screen.getByDisplayValue('Dentist')).toBeOnTheScreen();
 });
 
 test('the preview says that all alarms are off', async () => {

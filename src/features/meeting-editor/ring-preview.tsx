@@ -69,9 +69,9 @@ interface PreviewLineProps {
 
 function PreviewLine({ icon, tone, text }: PreviewLineProps): ReactElement {
   return (
-    <View style={styles.line}>
+    <View accessible aria-live="polite" aria-label={text} style={styles.line}>
       <Icon icon={icon} size={16} tone={tone} />
-      <Text aria-live="polite" variant="label" weight="semibold" tone={tone} style={styles.text}>
+      <Text variant="label" weight="semibold" tone={tone} style={styles.text}>
         {text}
       </Text>
     </View>

@@ -25,6 +25,9 @@ import { SPACING } from '../../ui/theme/metrics';
 import { ValueButton } from '../../ui/value-button';
 import { useAppState } from '../app-state/use-app-state';
 
+/** The labels are one short word, so large text leaves room for the value beside them. */
+const LABEL_WIDTHS = { date: 60, time: 72 };
+
 type PickerName = 'date' | 'starts' | 'ends';
 
 interface TimesGroupProps {
@@ -35,7 +38,8 @@ interface TimesGroupProps {
 
 export function TimesGroup({ times, errors, onChange }: TimesGroupProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMinuteOfDay, formatShortDate, languageTag, uses24HourClock } = useFormatters();
+  const { formatDate, formatMinuteOfDay, languageTag, uses24HourClock } = useFormatters();
+  const nowMs = useAppState((state) => state.nowMs);
   const today = useAppState((state) => getLocalDay(state.nowMs, state.timeZone));
   const [openPicker, setOpenPicker] = useState<PickerName | null>(null);
   const end = times.endMinute === null ? null : splitMinute(times.day, times.endMinute);
@@ -91,11 +95,13 @@ export function TimesGroup({ times, errors, onChange }: TimesGroupProps): ReactE
     <>
       <Group title={t('editor.when')}>
         <ListRow
+          minTitleWidth={LABEL_WIDTHS.date}
           title={t('editor.date')}
-          trailing={renderValue('date', formatShortDate(times.day))}
+          trailing={renderValue('date', formatDate(times.day, nowMs))}
         />
         <>
           <ListRow
+            minTitleWidth={LABEL_WIDTHS.time}
             title={t('editor.starts')}
             trailing={renderValue(
               'starts',
@@ -111,8 +117,9 @@ export function TimesGroup({ times, errors, onChange }: TimesGroupProps): ReactE
         </>
         <>
           <ListRow
+            minTitleWidth={LABEL_WIDTHS.time}
             title={t('editor.ends')}
-            explanation={end && end.day !== times.day ? formatShortDate(end.day) : undefined}
+            explanation={end && end.day !== times.day ? formatDate(end.day, nowMs) : undefined}
             trailing={endControls}
           />
           {errors.end && (

@@ -26,13 +26,13 @@ export function AccountGroup(): ReactElement {
             enabledCount: calendars.filter(({ isEnabled }) => isEnabled).length,
             totalCount: calendars.length,
           })}
-          onPress={() => router.push('/settings/calendars')}
+          onPress={() => router.navigate('/settings/calendars')}
         />
       )}
       <ListRow
         icon={ListFilter}
         title={t('filters.title')}
-        onPress={() => router.push('/settings/filters')}
+        onPress={() => router.navigate('/settings/filters')}
       />
       {account && <RemovalRow kind="disconnect" />}
     </Group>

@@ -1,4 +1,3 @@
-import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { summarizeSync } from '../../domain/sync/sync-policy';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
 import { SPACING } from '../../ui/theme/metrics';
 import { useConnectCalendar } from '../account/use-connect-calendar';
 import { useSyncErrorText } from '../account/use-sync-error-text';
 import { useSyncNow } from '../account/use-sync-now';
 import { useAppState } from '../app-state/use-app-state';
+import { AccountAddressRow } from './account-address-row';
 import { useLastSyncText } from './use-last-sync-text';
 
 /** The address and the last sync, above whatever is wrong with the sync. */
@@ -29,20 +27,14 @@ export function ConnectedAccountRow({ email }: { email: string }): ReactElement 
   const isErrorShown = error !== null && (isOnline || needsReconnect);
   return (
     <View>
-      <ListRow
-        icon={CircleUserRound}
-        title={email}
-        isTitleSingleLine
-        explanation={lastSyncText}
-        trailing={
-          <Button
-            variant="plain"
-            size="small"
-            label={t(needsReconnect ? 'settings.account.reconnect' : 'settings.account.syncNow')}
-            isLoading={needsReconnect ? isConnecting : isSyncing}
-            onPress={() => void (needsReconnect ? connect() : syncNow())}
-          />
-        }
+      <AccountAddressRow
+        email={email}
+        lastSyncText={lastSyncText}
+        action={{
+          label: t(needsReconnect ? 'settings.account.reconnect' : 'settings.account.syncNow'),
+          isLoading: needsReconnect ? isConnecting : isSyncing,
+          onPress: () => void (needsReconnect ? connect() : syncNow()),
+        }}
       />
       {(isErrorShown || !isOnline || skippedEventCount > 0) && (
         <View style={styles.notices}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/i18n-provider';
 import { ListRow } from '../../ui/list-row';
-import { Text } from '../../ui/text';
+import { Note } from '../../ui/note';
 import { OffsetSheet } from '../offset-picker/offset-sheet';
 import type { SettingsFormProps } from './use-settings-form';
 
@@ -29,9 +29,7 @@ export function DefaultOffsetRow({ form }: SettingsFormProps): ReactElement {
         onChange={(offsetMin) => offsetMin !== null && field.handleChange(offsetMin)}
         onClose={() => setIsOpen(false)}
       >
-        <Text variant="caption" tone="textMuted">
-          {t('settings.offset.explanation')}
-        </Text>
+        <Note text={t('settings.offset.explanation')} />
       </OffsetSheet>
     </>
   );

@@ -32,7 +32,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon={RotateCcwClock}
           title={t('settings.alarms.history')}
-          onPress={() => router.push('/settings/history')}
+          onPress={() => router.navigate('/settings/history')}
         />
       </Group>
       <AppearanceGroup form={form} />

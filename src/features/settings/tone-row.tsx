@@ -1,7 +1,7 @@
 import { useField } from '@tanstack/react-form';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,13 +22,9 @@ export function ToneRow({ form }: SettingsFormProps): ReactElement {
   const field = useField({ form, name: 'toneId' });
   const { playingToneId, hasFailed, playTone, stopTone } = useTonePreview();
   const [isOpen, setIsOpen] = useState(false);
-  const errorKey =
-    (hasFailed && 'settings.tone.previewFailed') ||
-    (!field.state.meta.isValid && 'app.writeFailed');
 
   function closeSheet(): void {
     stopTone();
-    field.setErrorMap({ onSubmit: undefined });
     setIsOpen(false);
   }
 
@@ -45,7 +41,7 @@ export function ToneRow({ form }: SettingsFormProps): ReactElement {
         title={t('settings.tone.label')}
         closeLabel={t('shared.close')}
         onClose={closeSheet}
-        footer={errorKey && <FieldError message={t(errorKey)} />}
+        footer={hasFailed && <FieldError message={t('settings.tone.previewFailed')} />}
       >
         <Group role="radiogroup" footer={t('settings.tone.volumeNote')}>
           {TONE_IDS.map((toneId) => {
@@ -64,7 +60,7 @@ export function ToneRow({ form }: SettingsFormProps): ReactElement {
                     size="small"
                     style={styles.previewButton}
                     variant={isPlaying ? 'primary' : 'tonal'}
-                    icon={isPlaying ? Square : Play}
+                    icon={isPlaying ? CircleStop : Play}
                     label={t(`settings.tone.${action}`)}
                     accessibilityLabel={t(`settings.tone.${action}Tone`, { tone })}
                     onPress={isPlaying ? stopTone : () => void playTone(toneId)}

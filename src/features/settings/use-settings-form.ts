@@ -21,7 +21,7 @@ export interface SettingsFormProps {
 
 /**
  * Returns a form over the stored settings that saves each change at once. After a failed write the
- * field has its stored value again, and is invalid until the next change.
+ * field has its stored value again.
  */
 export function useSettingsForm(): SettingsForm {
   const services = useServices();
@@ -34,9 +34,7 @@ export function useSettingsForm(): SettingsForm {
         const write = updateSettings(services, { [fieldApi.name]: fieldApi.state.value });
         // Only an untouched form follows `defaultValues`, which other screens also change.
         formApi.reset(services.store.getState().settings);
-        void runWrite(write).then((isSaved) => {
-          if (!isSaved) fieldApi.setErrorMap({ onSubmit: 'app.writeFailed' });
-        });
+        void runWrite(write);
       },
     },
   });
