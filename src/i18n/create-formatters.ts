@@ -39,6 +39,8 @@ export interface Formatters extends DurationFormatters {
   formatRelativeDay(day: LocalDay, nowMs: number, dateStyle?: DateStyle): string;
   /** "at 15:00", for use inside a sentence. */
   formatAtTime(atMs: number): string;
+  /** "until 15:00", for use after the verb "snooze". */
+  formatUntilTime(atMs: number): string;
   /** "on Tue 12 Jan at 15:00", for use inside a sentence. */
   formatDateAndTime(atMs: number): string;
   /** "today at 15:00", "tomorrow at 15:00", "yesterday at 15:00", or "on" and `formatDate`. */
@@ -102,11 +104,15 @@ export function createFormatters(options: FormatterOptions): Formatters {
     return (isCurrentYear ? dateFormats : dateFormatsWithYear)[dateStyle](day * DAY_MS);
   }
 
-  function formatAtTime(atMs: number): string {
+  function formatTimePhrase(phrase: 'atTime' | 'untilTime', atMs: number): string {
     const hour = Math.floor(getMinuteOfDay(atMs, timeZone) / 60);
     // The preposition agrees with the spoken hour: Spanish "a la 1:00", but "a las 2:00".
     const count = uses24HourClock ? hour : hour % 12 || 12;
-    return t('shared.atTime', { count, time: formatTime(atMs) });
+    return t(`shared.${phrase}`, { count, time: formatTime(atMs) });
+  }
+
+  function formatAtTime(atMs: number): string {
+    return formatTimePhrase('atTime', atMs);
   }
 
   function joinDateAndTime(date: string, atMs: number): string {
@@ -121,6 +127,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatMinuteOfDay,
     formatShortDate,
     formatAtTime,
+    formatUntilTime: (atMs) => formatTimePhrase('untilTime', atMs),
     formatDate,
     formatDateAndTime: (atMs) =>
       joinDateAndTime(formatShortDate(getLocalDay(atMs, timeZone)), atMs),

@@ -108,7 +108,7 @@ export const RING_STATES: ScreenState[] = [
     {
       steps: async ({ run, press, t }) => {
         await run(({ phone }) => void phone.sqlite.run('PRAGMA query_only = ON'));
-        await press(new RegExp(`^${t('ring.snooze.until', { time: '10:00' })}`));
+        await press(new RegExp(`^${t('ring.snooze.until', { untilTime: '' })}`));
       },
       expectedErrors: [/reconcileAlarms failed/],
     },

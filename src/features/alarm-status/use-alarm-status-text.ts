@@ -15,7 +15,7 @@ type DescribedStatus = Pick<
 /** Returns a function that says in one line when a meeting rings, or why it does not. */
 export function useAlarmStatusText(): (meeting: Meeting, status: DescribedStatus) => string {
   const { t } = useTranslation();
-  const { formatAtTime, formatOffset, formatTime } = useFormatters();
+  const { formatAtTime, formatOffset, formatUntilTime } = useFormatters();
   const silencedKeywords = useAppState((state) => state.settings.silencedKeywords);
 
   return (meeting, { phase, offsetMin, isTooSoon, hasSchedulingError }) => {
@@ -33,7 +33,8 @@ export function useAlarmStatusText(): (meeting: Meeting, status: DescribedStatus
           : t(`alarmStatus.silent.${phase.reason}`);
       case 'scheduled': {
         const { kind, fireAtMs } = phase;
-        if (kind === 'snooze') return t('alarmStatus.snoozedUntil', { time: formatTime(fireAtMs) });
+        if (kind === 'snooze')
+          return t('alarmStatus.snoozedUntil', { untilTime: formatUntilTime(fireAtMs) });
         if (kind !== 'primary') {
           return t('alarmStatus.ringsAgain', { atTime: formatAtTime(fireAtMs) });
         }

@@ -20,7 +20,7 @@ interface SnoozeButtonProps {
 export function SnoozeButton(props: SnoozeButtonProps): ReactElement {
   const { ringingMeetings, nowMs, height, onPress } = props;
   const { t } = useTranslation();
-  const { formatDuration, formatTime } = useFormatters();
+  const { formatDuration, formatUntilTime } = useFormatters();
   const snoozeMin = useAppState((state) => state.settings.snoozeMin);
   const snooze = getSharedSnooze(ringingMeetings);
 
@@ -46,7 +46,7 @@ export function SnoozeButton(props: SnoozeButtonProps): ReactElement {
       style={{ minHeight: height }}
       label={
         snooze.endsAtStart
-          ? t('ring.snooze.until', { time: formatTime(snooze.untilMs) })
+          ? t('ring.snooze.until', { untilTime: formatUntilTime(snooze.untilMs) })
           : t('ring.snooze.for', { duration: formatDuration(snoozeMin) })
       }
       detail={

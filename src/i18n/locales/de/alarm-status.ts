@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const alarmStatus: Section<'de', 'alarmStatus'> = {
   refused: 'Alarm konnte nicht gestellt werden',
   ringing: 'Klingelt',
-  snoozedUntil: 'Schlummert bis {{time}}',
+  snoozedUntil: 'Schlummert {{untilTime}}',
   ringsAfterPause: 'Klingelt {{atTime}}, nach der Pause',
   ringsAgain: 'Klingelt erneut {{atTime}}',
   outcome: {

@@ -123,7 +123,7 @@ export const readiness: Section<'de', 'readiness'> = {
     reconnect: {
       title: 'Kalender neu verbinden',
       explanation:
-        'Deine Alarme klingeln weiter, aber neue und verschobene Termine kommen nicht an.',
+        'Google hat dich abgemeldet. Deine Alarme klingeln weiter, aber neue und verschobene Termine kommen nicht an.',
     },
     staleSync: {
       title: 'Kalender ist eventuell veraltet',

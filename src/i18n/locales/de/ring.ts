@@ -27,7 +27,7 @@ export const ring: Section<'de', 'ring'> = {
   meetingCount_other: '{{count}} Termine',
   snooze: {
     for: '{{duration}} schlummern',
-    until: 'Schlummern bis {{time}}',
+    until: 'Schlummern {{untilTime}}',
     remaining_one: 'noch {{count}}×',
     remaining_other: 'noch {{count}}×',
     partial: '{{snoozedCount}} von {{meetingCount}} Terminen',

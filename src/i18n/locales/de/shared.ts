@@ -20,6 +20,8 @@ export const shared: Section<'de', 'shared'> = {
   },
   atTime_one: 'um {{time}}',
   atTime_other: 'um {{time}}',
+  untilTime_one: 'bis {{time}}',
+  untilTime_other: 'bis {{time}}',
   dayAndTime: {
     today: 'heute {{atTime}}',
     tomorrow: 'morgen {{atTime}}',

@@ -1,7 +1,7 @@
 export const alarmStatus = {
   refused: 'Alarm couldn’t be set',
   ringing: 'Ringing',
-  snoozedUntil: 'Snoozed until {{time}}',
+  snoozedUntil: 'Snoozed {{untilTime}}',
   ringsAfterPause: 'Rings {{atTime}}, after the pause',
   ringsAgain: 'Rings again {{atTime}}',
   outcome: {

@@ -25,7 +25,7 @@ export const home = {
       seconds: 's',
     },
     noAlarm: 'No upcoming alarm',
-    noAlarmMessage: 'None of the meetings below is set to ring.',
+    noAlarmMessage: 'None of the meetings below will ring.',
     allOff: 'All alarms are off',
     allOffMessage: 'Nothing rings until you turn them on.',
     turnOn: 'Turn alarms on',

@@ -119,7 +119,8 @@ export const readiness = {
     },
     reconnect: {
       title: 'Reconnect calendar',
-      explanation: 'Your alarms still ring, but new and moved meetings won’t arrive.',
+      explanation:
+        'Google signed you out. Your alarms still ring, but new and moved meetings won’t arrive.',
     },
     staleSync: {
       title: 'Calendar may be out of date',

@@ -25,7 +25,7 @@ export const ring = {
   meetingCount_other: '{{count}} meetings',
   snooze: {
     for: 'Snooze {{duration}}',
-    until: 'Snooze until {{time}}',
+    until: 'Snooze {{untilTime}}',
     remaining_one: '{{count}} left',
     remaining_other: '{{count}} left',
     partial: '{{snoozedCount}} of {{meetingCount}} meetings',

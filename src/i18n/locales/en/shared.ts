@@ -18,6 +18,8 @@ export const shared = {
   },
   atTime_one: 'at {{time}}',
   atTime_other: 'at {{time}}',
+  untilTime_one: 'until {{time}}',
+  untilTime_other: 'until {{time}}',
   dayAndTime: {
     today: 'today {{atTime}}',
     tomorrow: 'tomorrow {{atTime}}',

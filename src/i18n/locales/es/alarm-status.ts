@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const alarmStatus: Section<'es', 'alarmStatus'> = {
   refused: 'No se pudo programar la alarma',
   ringing: 'Sonando',
-  snoozedUntil: 'Pospuesta hasta las {{time}}',
+  snoozedUntil: 'Pospuesta {{untilTime}}',
   ringsAfterPause: 'Suena {{atTime}}, tras la pausa',
   ringsAgain: 'Vuelve a sonar {{atTime}}',
   outcome: {

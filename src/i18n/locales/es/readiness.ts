@@ -122,7 +122,8 @@ export const readiness: Section<'es', 'readiness'> = {
     },
     reconnect: {
       title: 'Vuelve a conectar el calendario',
-      explanation: 'Tus alarmas siguen sonando, pero no llegarán reuniones nuevas ni cambios.',
+      explanation:
+        'Google cerró tu sesión. Tus alarmas siguen sonando, pero no llegarán reuniones nuevas ni cambios.',
     },
     staleSync: {
       title: 'El calendario puede estar desactualizado',

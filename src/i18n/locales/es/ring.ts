@@ -27,7 +27,7 @@ export const ring: Section<'es', 'ring'> = {
   meetingCount_other: '{{count}} reuniones',
   snooze: {
     for: 'Posponer {{duration}}',
-    until: 'Posponer hasta las {{time}}',
+    until: 'Posponer {{untilTime}}',
     remaining_one: 'queda {{count}}',
     remaining_other: 'quedan {{count}}',
     partial: '{{snoozedCount}} de {{meetingCount}} reuniones',

@@ -20,6 +20,8 @@ export const shared: Section<'es', 'shared'> = {
   },
   atTime_one: 'a la {{time}}',
   atTime_other: 'a las {{time}}',
+  untilTime_one: 'hasta la {{time}}',
+  untilTime_other: 'hasta las {{time}}',
   dayAndTime: {
     today: 'hoy {{atTime}}',
     tomorrow: 'mañana {{atTime}}',

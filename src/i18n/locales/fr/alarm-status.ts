@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const alarmStatus: Section<'fr', 'alarmStatus'> = {
   refused: 'Impossible de programmer l’alarme',
   ringing: 'Sonne en ce moment',
-  snoozedUntil: 'Reportée à {{time}}',
+  snoozedUntil: 'Reportée {{untilTime}}',
   ringsAfterPause: 'Sonne {{atTime}}, après la pause',
   ringsAgain: 'Sonne à nouveau {{atTime}}',
   outcome: {

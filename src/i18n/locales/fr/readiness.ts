@@ -123,7 +123,7 @@ export const readiness: Section<'fr', 'readiness'> = {
     reconnect: {
       title: 'Reconnectez votre agenda',
       explanation:
-        'Vos alarmes sonnent toujours, mais les réunions nouvelles ou déplacées n’arrivent plus.',
+        'Google a fermé votre session. Vos alarmes sonnent toujours, mais les réunions nouvelles ou déplacées n’arrivent plus.',
     },
     staleSync: {
       title: 'L’agenda n’est peut-être pas à jour',

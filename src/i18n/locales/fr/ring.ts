@@ -27,7 +27,7 @@ export const ring: Section<'fr', 'ring'> = {
   meetingCount_other: '{{count}} réunions',
   snooze: {
     for: 'Reporter de {{duration}}',
-    until: 'Reporter à {{time}}',
+    until: 'Reporter {{untilTime}}',
     remaining_one: 'encore {{count}} fois',
     remaining_other: 'encore {{count}} fois',
     partial: '{{snoozedCount}} sur {{meetingCount}}',

@@ -20,6 +20,8 @@ export const shared: Section<'fr', 'shared'> = {
   },
   atTime_one: 'à {{time}}',
   atTime_other: 'à {{time}}',
+  untilTime_one: 'à {{time}}',
+  untilTime_other: 'à {{time}}',
   dayAndTime: {
     today: 'aujourd’hui {{atTime}}',
     tomorrow: 'demain {{atTime}}',

@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const alarmStatus: Section<'it', 'alarmStatus'> = {
   refused: 'Impossibile impostare la sveglia',
   ringing: 'Sta suonando',
-  snoozedUntil: 'Posticipata alle {{time}}',
+  snoozedUntil: 'Posticipata {{untilTime}}',
   ringsAfterPause: 'Suona {{atTime}}, dopo la pausa',
   ringsAgain: 'Suona di nuovo {{atTime}}',
   outcome: {

@@ -122,7 +122,8 @@ export const readiness: Section<'it', 'readiness'> = {
     },
     reconnect: {
       title: 'Ricollega il calendario',
-      explanation: 'Le sveglie suonano ancora, ma le riunioni nuove o spostate non arrivano.',
+      explanation:
+        'Google ha chiuso la tua sessione. Le sveglie suonano ancora, ma le riunioni nuove o spostate non arrivano.',
     },
     staleSync: {
       title: 'Il calendario potrebbe non essere aggiornato',

@@ -27,7 +27,7 @@ export const ring: Section<'it', 'ring'> = {
   meetingCount_other: '{{count}} riunioni',
   snooze: {
     for: 'Posticipa di {{duration}}',
-    until: 'Posticipa alle {{time}}',
+    until: 'Posticipa {{untilTime}}',
     remaining_one: 'ancora {{count}}',
     remaining_other: 'ancora {{count}}',
     partial: '{{snoozedCount}} su {{meetingCount}} riunioni',

@@ -20,6 +20,8 @@ export const shared: Section<'it', 'shared'> = {
   },
   atTime_one: 'alle {{time}}',
   atTime_other: 'alle {{time}}',
+  untilTime_one: 'alle {{time}}',
+  untilTime_other: 'alle {{time}}',
   dayAndTime: {
     today: 'oggi {{atTime}}',
     tomorrow: 'domani {{atTime}}',

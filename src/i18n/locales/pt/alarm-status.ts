@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const alarmStatus: Section<'pt', 'alarmStatus'> = {
   refused: 'Não foi possível programar o alarme',
   ringing: 'Tocando',
-  snoozedUntil: 'Adiado até {{time}}',
+  snoozedUntil: 'Adiado {{untilTime}}',
   ringsAfterPause: 'Toca {{atTime}}, após a pausa',
   ringsAgain: 'Toca de novo {{atTime}}',
   outcome: {

@@ -122,7 +122,8 @@ export const readiness: Section<'pt', 'readiness'> = {
     },
     reconnect: {
       title: 'Reconecte a agenda',
-      explanation: 'Seus alarmes continuam tocando, mas reuniões novas ou remarcadas não chegam.',
+      explanation:
+        'O Google encerrou sua sessão. Seus alarmes continuam tocando, mas reuniões novas ou remarcadas não chegam.',
     },
     staleSync: {
       title: 'A agenda pode estar desatualizada',

@@ -27,7 +27,7 @@ export const ring: Section<'pt', 'ring'> = {
   meetingCount_other: '{{count}} reuniões',
   snooze: {
     for: 'Adiar {{duration}}',
-    until: 'Adiar até {{time}}',
+    until: 'Adiar {{untilTime}}',
     remaining_one: 'resta {{count}}',
     remaining_other: 'restam {{count}}',
     partial: '{{snoozedCount}} de {{meetingCount}} reuniões',

@@ -20,6 +20,8 @@ export const shared: Section<'pt', 'shared'> = {
   },
   atTime_one: 'à {{time}}',
   atTime_other: 'às {{time}}',
+  untilTime_one: 'até {{time}}',
+  untilTime_other: 'até {{time}}',
   dayAndTime: {
     today: 'hoje {{atTime}}',
     tomorrow: 'amanhã {{atTime}}',

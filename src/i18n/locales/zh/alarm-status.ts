@@ -3,7 +3,7 @@ import type { Section } from '../../section';
 export const alarmStatus: Section<'zh', 'alarmStatus'> = {
   refused: '无法设置闹钟',
   ringing: '正在响铃',
-  snoozedUntil: '已推迟到 {{time}}',
+  snoozedUntil: '已推迟{{untilTime}}',
   ringsAfterPause: '暂停结束后，{{atTime}} 响铃',
   ringsAgain: '{{atTime}} 再次响铃',
   outcome: {

@@ -118,7 +118,7 @@ export const readiness: Section<'zh', 'readiness'> = {
     },
     reconnect: {
       title: '重新连接日历',
-      explanation: '现有闹钟仍会响铃，但无法收到新增或改期的会议。',
+      explanation: 'Google 登录已失效。现有闹钟仍会响铃，但无法收到新增或改期的会议。',
     },
     staleSync: {
       title: '日历可能不是最新的',

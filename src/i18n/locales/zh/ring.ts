@@ -23,7 +23,7 @@ export const ring: Section<'zh', 'ring'> = {
   meetingCount_other: '{{count}} 个会议',
   snooze: {
     for: '推迟 {{duration}}',
-    until: '推迟到 {{time}}',
+    until: '推迟{{untilTime}}',
     remaining_other: '剩 {{count}} 次',
     partial: '{{meetingCount}} 个会议中的 {{snoozedCount}} 个',
     noneLeft: '推迟次数已用完',

@@ -19,6 +19,7 @@ export const shared: Section<'zh', 'shared'> = {
     yesterday: '昨天',
   },
   atTime_other: '{{time}}',
+  untilTime_other: '到 {{time}}',
   dayAndTime: {
     today: '今天 {{atTime}}',
     tomorrow: '明天 {{atTime}}',
