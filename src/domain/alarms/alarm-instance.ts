@@ -88,6 +88,31 @@ export function getExpiresAtMs(instance: AlarmInstance): number {
   return instance.meetingStartMs + LATE_RING_LIMIT_MS;
 }
 
+/** True if the instance expired without ringing while the clock was ahead, as its window is open. */
+export function isWronglyExpired(instance: AlarmInstance, nowMs: number): boolean {
+  return (
+    instance.state === 'missed' && instance.firedAtMs === null && nowMs < getExpiresAtMs(instance)
+  );
+}
+
+/** A suspended instance is a repeat or a ring at the start that may return to the plan. */
+export function suspendInstance(instance: AlarmInstance): AlarmInstance {
+  return { ...instance, state: 'cancelled', endedAtMs: null };
+}
+
+export function isSuspended({ state, endedAtMs }: AlarmInstance): boolean {
+  return state === 'cancelled' && endedAtMs === null;
+}
+
+/** Compares two instances of one meeting and start. Their ids differ if one replaces the other. */
+export function isSameRing(first: AlarmInstance, second: AlarmInstance): boolean {
+  return (
+    first.generation === second.generation &&
+    first.kind === second.kind &&
+    first.snoozesUsed === second.snoozesUsed
+  );
+}
+
 export function endInstance(
   instance: AlarmInstance,
   state: Exclude<AlarmState, 'scheduled' | 'tooSoon' | 'ringing'>,

@@ -5,6 +5,9 @@ import {
   createAlarmInstance,
   isActive,
   isPending,
+  isSameRing,
+  isSuspended,
+  isWronglyExpired,
   type AlarmInstance,
   type AlarmKind,
 } from './alarm-instance';
@@ -32,15 +35,18 @@ export function deferPastPause({ meeting, settings }: MeetingAlarmState, fireAtM
   return Math.max(pausedUntilMs, meeting.startMs - FINAL_LEAD_MS);
 }
 
+/** The OS never rings an id twice, so an alarm that replaces a wrongly expired one gets a suffix. */
 function createAlarm(
-  { meeting }: MeetingAlarmState,
+  { meeting, instances, nowMs }: MeetingAlarmState,
   kind: AlarmKind,
   snoozesUsed: number,
   fireAtMs: number,
 ): AlarmInstance {
   const { id: meetingId, startMs: meetingStartMs, alarmGeneration: generation } = meeting;
   const identity = { meetingId, meetingStartMs, generation, kind, snoozesUsed };
-  return createAlarmInstance(identity, meeting.title, fireAtMs);
+  const alarm = createAlarmInstance(identity, meeting.title, fireAtMs);
+  const retryCount = instances.filter((instance) => isWronglyExpired(instance, nowMs)).length;
+  return retryCount === 0 ? alarm : { ...alarm, id: `${alarm.id}_${retryCount}` };
 }
 
 function planPrimary(state: MeetingAlarmState, stored?: AlarmInstance): AlarmInstance | null {
@@ -66,6 +72,19 @@ function planSnooze(
   return createAlarm(state, 'snooze', snoozed.snoozesUsed + 1, fireAtMs);
 }
 
+/** True if a silence or a wrong clock, rather than a ring or the user, has ended the instance. */
+function isRemoved(instance: AlarmInstance, nowMs: number): boolean {
+  return isSuspended(instance) || isWronglyExpired(instance, nowMs);
+}
+
+/** True if `alarm` was removed and is still ahead. */
+function isRestorable({ instances, nowMs }: MeetingAlarmState, alarm: AlarmInstance): boolean {
+  return (
+    alarm.fireAtMs > nowMs &&
+    instances.some((instance) => isRemoved(instance, nowMs) && isSameRing(instance, alarm))
+  );
+}
+
 /** Repeating is one continuous ring, so a `repeat` instance exists only after a long lead. */
 function planRepeat(
   state: MeetingAlarmState,
@@ -75,22 +94,22 @@ function planRepeat(
   const resumeAtMs = state.meeting.startMs - FINAL_LEAD_MS;
   const isLongLead = lead.fireAtMs + LONG_LEAD_RING_MS < resumeAtMs;
   if (!state.settings.repeatUntilDismissed || !isLongLead) return null;
-  if (stored === undefined && !isActive(lead)) return null;
-  return createAlarm(state, 'repeat', lead.snoozesUsed, deferPastPause(state, resumeAtMs));
+  const alarm = createAlarm(state, 'repeat', lead.snoozesUsed, deferPastPause(state, resumeAtMs));
+  return stored !== undefined || isActive(lead) || isRestorable(state, alarm) ? alarm : null;
 }
 
 /** It is planned with the early alarm, because a dismissal may happen with JavaScript stopped. */
 function planAtStart(
   state: MeetingAlarmState,
-  lead: AlarmInstance | null,
+  lead: AlarmInstance | undefined,
   stored?: AlarmInstance,
 ): AlarmInstance | null {
   const { meeting, settings, nowMs } = state;
-  const hasActiveLead = lead !== null && isActive(lead);
   if (!settings.ringAgainAtStart) return null;
-  if (hasActiveLead && lead.fireAtMs >= meeting.startMs) return null;
-  if (stored === undefined && (!hasActiveLead || meeting.startMs <= nowMs)) return null;
-  return createAlarm(state, 'atStart', 0, meeting.startMs);
+  if (lead !== undefined && lead.fireAtMs >= meeting.startMs) return null;
+  const alarm = createAlarm(state, 'atStart', 0, meeting.startMs);
+  const hasEarlyAlarm = lead !== undefined && isActive(lead) && nowMs < meeting.startMs;
+  return stored !== undefined || hasEarlyAlarm || isRestorable(state, alarm) ? alarm : null;
 }
 
 /** An instance that has rung or ended is a fact. Only a pending or absent one is planned. */
@@ -119,7 +138,8 @@ function isFinalAnswer({ state, endedAtMs, meetingStartMs }: AlarmInstance): boo
  */
 export function getActiveAlarms(state: MeetingAlarmState): AlarmInstance[] {
   const current = state.instances.filter(
-    (instance) => instance.generation === state.meeting.alarmGeneration,
+    (instance) =>
+      instance.generation === state.meeting.alarmGeneration && !isRemoved(instance, state.nowMs),
   );
   if (current.some(isFinalAnswer)) return [];
 
@@ -139,7 +159,8 @@ export function getActiveAlarms(state: MeetingAlarmState): AlarmInstance[] {
         snoozed === undefined ? planPrimary(state, pending) : planSnooze(state, snoozed, pending),
       );
   const repeat = lead && keepOrPlan(storedRepeat, (pending) => planRepeat(state, lead, pending));
-  const atStart = keepOrPlan(storedAtStart, (pending) => planAtStart(state, lead, pending));
+  const latestLead = lead ?? (storedLead && isPending(storedLead) ? undefined : storedLead);
+  const atStart = keepOrPlan(storedAtStart, (pending) => planAtStart(state, latestLead, pending));
 
   return [lead, repeat, atStart].filter((alarm) => alarm !== null).filter(isActive);
 }

@@ -1,6 +1,6 @@
 import type { Meeting } from '../meeting';
 import type { AlarmInputs } from './alarm-inputs';
-import { isRinging, type AlarmInstance, type AlarmKind } from './alarm-instance';
+import { isRinging, isSameRing, type AlarmInstance, type AlarmKind } from './alarm-instance';
 import { deferPastPause, getActiveAlarms, type MeetingAlarmState } from './get-active-alarms';
 import { getFilterReason, type FilterReason } from './get-filter-reason';
 import { resolveAlarmChoices } from './resolve-alarm-choices';
@@ -54,10 +54,19 @@ function getGlobalReason({ meeting, settings, nowMs }: MeetingAlarmState): Silen
   return isPaused ? 'paused' : null;
 }
 
+/** True for an instance that never rang and was planned again after the clock was set back. */
+function isReplaced(instance: AlarmInstance, instances: readonly AlarmInstance[]): boolean {
+  return (
+    instance.firedAtMs === null &&
+    instances.some((other) => other.firedAtMs !== null && isSameRing(other, instance))
+  );
+}
+
 function getOutcome(instances: readonly AlarmInstance[]): AlarmOutcome | null {
   if (instances.some(({ state }) => state === 'joined')) return 'joined';
   const [last] = instances
     .filter(({ firedAtMs, state }) => firedAtMs !== null || state === 'missed')
+    .filter((instance) => !isReplaced(instance, instances))
     .sort((first, second) => (second.endedAtMs ?? 0) - (first.endedAtMs ?? 0));
   if (last === undefined) return null;
   return last.state === 'dismissed' || last.state === 'missed' ? last.state : 'cancelled';

@@ -1,6 +1,12 @@
 import type { Meeting } from '../meeting';
 import type { AlarmInputs } from './alarm-inputs';
-import { endInstance, isActive, isPending, type AlarmInstance } from './alarm-instance';
+import {
+  endInstance,
+  isActive,
+  isPending,
+  suspendInstance,
+  type AlarmInstance,
+} from './alarm-instance';
 import { applyHorizon, type AlarmSequence, type HorizonResult } from './apply-horizon';
 import { getAlarmStatus } from './get-alarm-status';
 import { TEST_MEETING_ID } from './test-alarm';
@@ -11,7 +17,7 @@ export interface PlanInputs extends AlarmInputs {
 }
 
 export interface AlarmPlan extends HorizonResult {
-  /** The rows to store in place of the given instances. A dropped pending alarm leaves no row. */
+  /** The rows to store in place of the given instances. A dropped lead leaves no row. */
   instances: AlarmInstance[];
 }
 
@@ -22,6 +28,20 @@ function getSequences(inputs: PlanInputs): AlarmSequence[] {
     testAlarms,
     ...inputs.meetings.map((meeting) => getAlarmStatus(meeting, inputs).alarms),
   ].filter((alarms): alarms is AlarmSequence => alarms.length > 0);
+}
+
+/** True for a repeat or a ring at the start whose early alarm has rung, so it cannot be derived again. */
+function followsRungAlarm(row: AlarmInstance, { alarmInstances }: PlanInputs): boolean {
+  if (row.kind !== 'repeat' && row.kind !== 'atStart') return false;
+  return (alarmInstances.get(row.meetingId) ?? []).some(
+    ({ meetingStartMs, firedAtMs }) => meetingStartMs === row.meetingStartMs && firedAtMs !== null,
+  );
+}
+
+/** Returns what remains of a stored row that is not in the plan. */
+function getUnplannedRows(row: AlarmInstance, inputs: PlanInputs): AlarmInstance[] {
+  if (isPending(row)) return followsRungAlarm(row, inputs) ? [suspendInstance(row)] : [];
+  return [row.state === 'ringing' ? endInstance(row, 'cancelled', inputs.nowMs) : row];
 }
 
 /** Returns what the OS must hold now. Planning its own result again changes nothing. */
@@ -38,7 +58,7 @@ export function planAlarms(inputs: PlanInputs): AlarmPlan {
 
   const plannedIds = new Set(alarms.map(({ id }) => id));
   const ended = stored
-    .filter((row) => !plannedIds.has(row.id) && !isPending(row))
-    .map((row) => (row.state === 'ringing' ? endInstance(row, 'cancelled', inputs.nowMs) : row));
+    .filter((row) => !plannedIds.has(row.id))
+    .flatMap((row) => getUnplannedRows(row, inputs));
   return { ...horizon, alarms, instances: [...ended, ...alarms] };
 }
