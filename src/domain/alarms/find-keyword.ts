@@ -3,6 +3,9 @@ import { normalizeText } from '../normalize-text';
 /** Letters and digits of the scripts that separate words with spaces: Latin, Greek, Cyrillic. */
 const WORD_CHARACTER_PATTERN = /[0-9a-z\u00e0-\u00f6\u00f8-\u052f]/;
 
+/** A reconcile tests every meeting against the same list, so each list is normalized once. */
+const normalizedByKeywords = new WeakMap<readonly string[], string[]>();
+
 function isInsideWord(text: string, index: number): boolean {
   return (
     WORD_CHARACTER_PATTERN.test(text.charAt(index - 1)) &&
@@ -25,5 +28,7 @@ function containsWholeWords(text: string, words: string): boolean {
 export function findKeyword(title: string, keywords: readonly string[]): string | null {
   if (keywords.length === 0) return null;
   const text = normalizeText(title);
-  return keywords.find((keyword) => containsWholeWords(text, normalizeText(keyword))) ?? null;
+  const normalized = normalizedByKeywords.get(keywords) ?? keywords.map(normalizeText);
+  normalizedByKeywords.set(keywords, normalized);
+  return keywords[normalized.findIndex((words) => containsWholeWords(text, words))] ?? null;
 }
