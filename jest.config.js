@@ -28,7 +28,6 @@ module.exports = {
       displayName: 'native',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/**/*.test.tsx'],
-      resolver: 'react-native-reanimated/jest/resolver.js',
       transform: { '\\.mjs$': babelTransform },
       transformIgnorePatterns,
     },

@@ -1,5 +1,4 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppShell } from './features/app-shell/app-shell';
@@ -10,6 +9,7 @@ import type { AppDependencies } from './services/app-dependencies';
 import { refreshDeviceStatus } from './services/device-status';
 import type { ServiceContext } from './services/service-context';
 import { NativeControlsContext } from './ui/native-controls-context';
+import { ReducedMotionProvider } from './ui/reduced-motion';
 import { useAppFonts } from './ui/theme/use-app-fonts';
 
 type Startup =
@@ -45,7 +45,7 @@ export function AppProviders({
   }, [dependencies, fonts.error]);
 
   return (
-    <GestureHandlerRootView>
+    <ReducedMotionProvider>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <NativeControlsContext value={dependencies.nativeControls}>
           {fonts.isSettled && startup.type === 'ready' && (
@@ -61,6 +61,6 @@ export function AppProviders({
           )}
         </NativeControlsContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </ReducedMotionProvider>
   );
 }

@@ -1,21 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import { use, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { KeyboardAvoider } from './keyboard-avoider';
 import { ModalSuspensionContext } from './modal-suspension-context';
+import { useReducedMotion } from './reduced-motion';
 import { Text } from './text';
 import { createThemedStyles } from './theme/create-themed-styles';
-import { RADII, SPACING, TRANSITION_MS } from './theme/metrics';
+import { RADII, SPACING } from './theme/metrics';
 import { ModalToastHost } from './toast';
+import { useTransitionValue } from './use-transition-value';
 
 const ENTRY_DISTANCE = 64;
 
@@ -60,11 +56,7 @@ function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const translateY = useSharedValue(ENTRY_DISTANCE);
-  useEffect(() => {
-    translateY.set(withTiming(0, { duration: TRANSITION_MS }));
-  }, [translateY]);
-  const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
+  const entryStyle = { transform: [{ translateY: useTransitionValue(0, ENTRY_DISTANCE) }] };
   return (
     <View style={styles.scrim} onAccessibilityEscape={onClose}>
       <KeyboardAvoider>

@@ -1,17 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import type { DimensionValue } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import { Animated, Easing, type DimensionValue } from 'react-native';
 
 import { RADII } from './theme/metrics';
 import { useTheme } from './theme/theme-provider';
+import { useLoopingProgress } from './use-looping-progress';
 
-const PULSE_MS = 900;
+const PULSE_MS = 1800;
+const PULSE_OPACITY = { inputRange: [0, 0.5, 1], outputRange: [1, 0.5, 1] };
 
 interface SkeletonProps {
   height: number;
@@ -26,19 +21,17 @@ export function Skeleton({
   radius = RADII.badge,
 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_MS }), -1, true));
-    return () => cancelAnimation(opacity);
-  }, [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const opacity = useLoopingProgress(PULSE_MS, Easing.linear).interpolate(PULSE_OPACITY);
   return (
     <Animated.View
       aria-hidden
-      style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.surfaceVariant },
-        pulseStyle,
-      ]}
+      style={{
+        width,
+        height,
+        opacity,
+        borderRadius: radius,
+        backgroundColor: colors.surfaceVariant,
+      }}
     />
   );
 }

@@ -1,31 +1,23 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 
-import { RADII, TRANSITION_MS } from './theme/metrics';
+import { RADII } from './theme/metrics';
 import { useTheme } from './theme/theme-provider';
+import { useTransitionValue } from './use-transition-value';
 
 const THUMB_TRAVEL = 20;
 const OFF_THUMB_SCALE = 18 / 22;
 
-/** The drawing of a switch, without its behaviour. Reanimated skips the motion under Reduce Motion. */
+/** The drawing of a switch, without its behaviour. */
 export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   const { colors } = useTheme();
-  const progress = useSharedValue(Number(isOn));
-  useEffect(() => {
-    progress.set(withTiming(Number(isOn), { duration: TRANSITION_MS }));
-  }, [isOn, progress]);
-  const thumbStyle = useAnimatedStyle(() => ({
+  const progress = useTransitionValue(Number(isOn));
+  const thumbStyle = {
     transform: [
-      { translateX: progress.get() * THUMB_TRAVEL },
-      { scale: interpolate(progress.get(), [0, 1], [OFF_THUMB_SCALE, 1]) },
+      { translateX: Animated.multiply(progress, THUMB_TRAVEL) },
+      { scale: progress.interpolate({ inputRange: [0, 1], outputRange: [OFF_THUMB_SCALE, 1] }) },
     ],
-  }));
+  };
   return (
     <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.surfaceVariant }]}>
       <Animated.View

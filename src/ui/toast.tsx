@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfigParams,
@@ -12,6 +11,7 @@ import Toast, {
 } from 'react-native-toast-message';
 
 import { MessageBar, type MessageAction } from './message-bar';
+import { useReducedMotion } from './reduced-motion';
 import { SPACING, TRANSITION_MS } from './theme/metrics';
 
 const ICONS = { success: CircleCheck, error: CircleAlert, info: Info };

@@ -1,12 +1,9 @@
 // Stand-ins for the native code and the Metro feature that Jest lacks. Import this before the app.
 import { Dimensions } from 'react-native';
-import 'react-native-gesture-handler/jestSetup';
 
 // Jest's default window has a font scale of 2, which would select the large-text layouts.
 const phoneDimensions = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: phoneDimensions, screen: phoneDimensions });
-
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 // Jest has no layout. With these sizes, FlashList renders its first 100 rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -6,20 +6,15 @@ import {
   type ComponentProps,
   type ReactElement,
 } from 'react';
-import type { ViewProps } from 'react-native';
-import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 
-import { TRANSITION_MS } from '../../ui/theme/metrics';
-
-// Reanimated honours Reduce Motion. React Native's own LayoutAnimation is disabled on Android.
-const MOVE = LinearTransition.duration(TRANSITION_MS);
-const ENTER = FadeIn.duration(TRANSITION_MS);
-const EXIT = FadeOut.duration(TRANSITION_MS / 2);
+import { useTransitionValue } from '../../ui/use-transition-value';
+import { useMoveOffset } from './use-move-offset';
 
 /** True while rows enter or leave. At other times a cell moves only to be recycled, and must jump. */
 export const RowAnimationContext = createContext(false);
 
-type ListCellProps = ViewProps & Pick<ComponentProps<typeof Animated.View>, 'ref'>;
+type ListCellProps = ComponentProps<typeof View>;
 
 /**
  * FlashList's `onLayout` holds the cell's index and throws if the list has since become shorter.
@@ -28,6 +23,12 @@ type ListCellProps = ViewProps & Pick<ComponentProps<typeof Animated.View>, 'ref
  */
 export function ListCell({ onLayout, children, ...viewProps }: ListCellProps): ReactElement {
   const isAnimating = use(RowAnimationContext);
+  // React Native's LayoutAnimation is disabled on Android, so each cell animates itself.
+  const opacity = useTransitionValue(1, isAnimating ? 0 : 1);
+  const translateY = useMoveOffset(
+    Number(StyleSheet.flatten(viewProps.style)?.top ?? 0),
+    isAnimating,
+  );
   const onLayoutRef = useRef(onLayout);
   useLayoutEffect(() => {
     onLayoutRef.current = onLayout;
@@ -36,15 +37,9 @@ export function ListCell({ onLayout, children, ...viewProps }: ListCellProps): R
     };
   }, [onLayout]);
   return (
-    <Animated.View
-      {...viewProps}
-      layout={isAnimating ? MOVE : undefined}
-      onLayout={(event) => onLayoutRef.current?.(event)}
-    >
-      {/* A second view fades, because FlashList sets the opacity of the first. */}
-      <Animated.View entering={isAnimating ? ENTER : undefined} exiting={EXIT}>
-        {children}
-      </Animated.View>
-    </Animated.View>
+    <View {...viewProps} onLayout={(event) => onLayoutRef.current?.(event)}>
+      {/* A second view animates, because FlashList measures the first and sets its opacity. */}
+      <Animated.View style={{ opacity, transform: [{ translateY }] }}>{children}</Animated.View>
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, type ComponentRef, type RefObject } from 'react';
 import { Keyboard, type LayoutChangeEvent, type ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReducedMotion } from '../../ui/reduced-motion';
 import { SPACING } from '../../ui/theme/metrics';
 
 export type FormSection = 'title' | 'times' | 'link' | 'offset';

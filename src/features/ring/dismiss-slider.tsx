@@ -1,22 +1,26 @@
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { Animated, View } from 'react-native';
 
 import { Icon } from '../../ui/icon';
 import { useNativeControls } from '../../ui/native-controls-context';
+import { useReducedMotion } from '../../ui/reduced-motion';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles';
 import { RADII, SPACING } from '../../ui/theme/metrics';
+import { useHorizontalDrag } from './use-horizontal-drag';
 
 const DISMISS_FRACTION = 0.8;
 const THUMB_SIZE = 60;
 const TRACK_PADDING = 6;
 const TRACK_HEIGHT = THUMB_SIZE + 2 * TRACK_PADDING;
-const SPRING = { duration: 300, dampingRatio: 0.8, overshootClamping: true };
+const SPRING = { overshootClamping: true, useNativeDriver: true };
+const FILL_OPACITY = {
+  inputRange: [0, THUMB_SIZE],
+  outputRange: [0, 1],
+  extrapolate: 'clamp',
+} as const;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /** `onDismiss` resolves once the answer is handled. The thumb returns if the alarm still rings. */
@@ -27,38 +31,40 @@ export function DismissSlider({ onDismiss }: { onDismiss: () => Promise<unknown>
   // Until the track is measured, no drag can reach the threshold.
   const [travel, setTravel] = useState(Number.MAX_SAFE_INTEGER);
   const threshold = travel * DISMISS_FRACTION;
-  const offset = useSharedValue(0);
+  const [offset] = useState(() => new Animated.Value(0));
+  const isMotionReduced = useReducedMotion();
+
+  function settleThumb(toValue: number): void {
+    if (isMotionReduced) offset.setValue(toValue);
+    else Animated.spring(offset, { ...SPRING, toValue }).start();
+  }
 
   function dismiss(): void {
-    void onDismiss().then(() => offset.set(withSpring(0, SPRING)));
+    void onDismiss().then(() => settleThumb(0));
   }
 
-  function playThresholdHaptic(): void {
-    nativeControls.playHaptic('impact');
-  }
-
-  const panGesture = usePanGesture({
-    testID: 'dismiss-slider',
-    minDistance: 1,
-    onUpdate: ({ translationX }) => {
-      if (offset.get() < threshold && translationX >= threshold) scheduleOnRN(playThresholdHaptic);
-      offset.set(Math.min(Math.max(translationX, 0), travel));
+  const dragHandlers = useHorizontalDrag({
+    onMove(distance, previousDistance) {
+      if (previousDistance < threshold && distance >= threshold)
+        nativeControls.playHaptic('impact');
+      offset.setValue(Math.min(Math.max(distance, 0), travel));
     },
-    onDeactivate: ({ translationX, canceled }) => {
-      const isComplete = !canceled && translationX >= threshold;
-      offset.set(withSpring(isComplete ? travel : 0, SPRING));
-      if (isComplete) scheduleOnRN(dismiss);
+    onEnd(distance) {
+      settleThumb(distance >= threshold ? travel : 0);
+      if (distance >= threshold) dismiss();
     },
   });
 
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const fillStyle = useAnimatedStyle(() => ({
-    width: offset.get() + TRACK_HEIGHT,
-    opacity: Math.min(1, offset.get() / THUMB_SIZE),
-  }));
-  const labelStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(0, 1 - (2 * offset.get()) / travel),
-  }));
+  const thumbStyle = { transform: [{ translateX: offset }] };
+  // The native driver cannot animate a width, so the fill enters the clipped track from the left.
+  const fillStyle = { ...thumbStyle, opacity: offset.interpolate(FILL_OPACITY) };
+  const labelStyle = {
+    opacity: offset.interpolate({
+      inputRange: [0, Math.max(travel, 0) / 2],
+      outputRange: [1, 0],
+      extrapolate: 'clamp',
+    }),
+  };
 
   return (
     // A screen reader cannot drag, so its activation gesture dismisses. A tap does not.
@@ -78,11 +84,9 @@ export function DismissSlider({ onDismiss }: { onDismiss: () => Promise<unknown>
           {t('ring.slide')}
         </Text>
       </Animated.View>
-      <GestureDetector gesture={panGesture}>
-        <Animated.View testID="dismiss-thumb" style={[styles.thumb, thumbStyle]}>
-          <Icon icon={ChevronsRight} size={26} tone="onInverse" />
-        </Animated.View>
-      </GestureDetector>
+      <Animated.View testID="dismiss-thumb" style={[styles.thumb, thumbStyle]} {...dragHandlers}>
+        <Icon icon={ChevronsRight} size={26} tone="onInverse" />
+      </Animated.View>
     </View>
   );
 }
@@ -90,6 +94,7 @@ export function DismissSlider({ onDismiss }: { onDismiss: () => Promise<unknown>
 const useStyles = createThemedStyles((colors) => ({
   track: {
     minHeight: TRACK_HEIGHT,
+    overflow: 'hidden',
     justifyContent: 'center',
     borderRadius: TRACK_HEIGHT / 2,
     backgroundColor: colors.surface,
@@ -98,7 +103,9 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: 0,
+    right: '100%',
+    width: '100%',
+    marginRight: -TRACK_HEIGHT,
     borderRadius: TRACK_HEIGHT / 2,
     backgroundColor: colors.accent,
   },

@@ -1,13 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 
+import { useReducedMotion } from '../../ui/reduced-motion';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles';
 import { FontScaleContext } from '../../ui/theme/font-scale';
@@ -16,7 +11,7 @@ import { Keypad } from './keypad';
 import { useSumChallenge } from './use-sum-challenge';
 
 const SHAKE_OFFSETS = [-12, 12, -8, 8, -4, 0];
-const SHAKE_STEP = { duration: 55 };
+const SHAKE_STEP = { duration: 55, useNativeDriver: true };
 /** Sets the `display` size so that the widest sum and a three-digit answer fit on one line. */
 const EQUATION_FONT_SCALE = { regular: 0.92, compact: 0.7 };
 
@@ -32,12 +27,15 @@ export function DismissSum({ isCompact, onDismiss }: DismissSumProps): ReactElem
   const { challenge, answer, wrongAnswerCount } = sum;
   const showsError = wrongAnswerCount > 0 && answer === '';
 
-  const shakeOffset = useSharedValue(0);
-  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: shakeOffset.get() }] }));
+  const isMotionReduced = useReducedMotion();
+  const [shakeOffset] = useState(() => new Animated.Value(0));
+  const shakeStyle = { transform: [{ translateX: shakeOffset }] };
   useEffect(() => {
-    if (wrongAnswerCount === 0) return;
-    shakeOffset.set(withSequence(...SHAKE_OFFSETS.map((offset) => withTiming(offset, SHAKE_STEP))));
-  }, [shakeOffset, wrongAnswerCount]);
+    if (wrongAnswerCount === 0 || isMotionReduced) return;
+    Animated.sequence(
+      SHAKE_OFFSETS.map((toValue) => Animated.timing(shakeOffset, { ...SHAKE_STEP, toValue })),
+    ).start();
+  }, [isMotionReduced, shakeOffset, wrongAnswerCount]);
 
   return (
     <View style={[styles.container, !isCompact && styles.separated]}>

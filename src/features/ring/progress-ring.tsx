@@ -1,22 +1,16 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Animated, Easing, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { useReducedMotion } from '../../ui/reduced-motion';
 import { RADII } from '../../ui/theme/metrics';
+import { useLoopingProgress } from '../../ui/use-looping-progress';
 
 const STROKE_WIDTH = 8;
 const PULSE_DURATION_MS = 1600;
-const PULSE_GROWTH = 0.22;
-const PULSE_OPACITY = 0.3;
+const PULSE_EASING = Easing.out(Easing.quad);
+const PULSE_SCALE = { inputRange: [0, 1], outputRange: [1, 1.22] };
+const PULSE_OPACITY = { inputRange: [0, 1], outputRange: [0.3, 0] };
 
 interface ProgressRingProps extends PropsWithChildren {
   size: number;
@@ -26,16 +20,11 @@ interface ProgressRingProps extends PropsWithChildren {
 }
 
 function Pulse({ color }: { color: string }): ReactElement {
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    const timing = { duration: PULSE_DURATION_MS, easing: Easing.out(Easing.quad) };
-    progress.set(withRepeat(withTiming(1, timing), -1));
-    return () => cancelAnimation(progress);
-  }, [progress]);
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: PULSE_OPACITY * (1 - progress.get()),
-    transform: [{ scale: 1 + PULSE_GROWTH * progress.get() }],
-  }));
+  const progress = useLoopingProgress(PULSE_DURATION_MS, PULSE_EASING);
+  const animatedStyle = {
+    opacity: progress.interpolate(PULSE_OPACITY),
+    transform: [{ scale: progress.interpolate(PULSE_SCALE) }],
+  };
   return (
     <Animated.View
       style={[StyleSheet.absoluteFill, styles.pulse, { borderColor: color }, animatedStyle]}
