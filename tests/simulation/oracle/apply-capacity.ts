@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../src/domain/duration';
-import { findRing, LATE_RING_LIMIT_MS, type AlarmRecord } from './alarm-record';
+import { findRing, getRecordId, LATE_RING_LIMIT_MS, type AlarmRecord } from './alarm-record';
 
 const HORIZON_MS = 14 * DAY_MS;
 const MAX_ENTRY_COUNT = 50;
@@ -10,22 +10,26 @@ function getFirstRingMs(record: AlarmRecord): number {
   return (isUnderWay ? null : findRing(record, 'lead')?.atMs) ?? -Infinity;
 }
 
-/** An upper bound: a ring that has begun holds its entry while it may still be sounding. */
-function countEntries(record: AlarmRecord): number {
+/** An upper bound: while a meeting sounds, each of its rings so far may still hold an entry. */
+function countEntries(record: AlarmRecord, soundingIds: Set<string>): number {
   if (record.isExempt) return MAX_ENTRIES_PER_MEETING;
-  const mayBeSounding = !record.isAnswered || record.soundsUntilMs !== null;
-  return record.expectedRings.length + (mayBeSounding ? record.finishedKinds.length : 0);
+  const isSounding = soundingIds.has(getRecordId(record));
+  return record.expectedRings.length + (isSounding ? new Set(record.finishedKinds).size : 0);
 }
 
 /** Makes the rings beyond the OS's 14 days and 50 entries optional. */
-export function applyCapacity(records: AlarmRecord[], nowMs: number): void {
+export function applyCapacity(
+  records: AlarmRecord[],
+  soundingIds: Set<string>,
+  nowMs: number,
+): void {
   const current = records
     .filter((record) => !record.isSilent && nowMs < record.startMs + LATE_RING_LIMIT_MS)
     .map((record) => ({ record, firstRingMs: getFirstRingMs(record) }))
     .sort((first, second) => first.firstRingMs - second.firstRingMs || 0);
   let entryCount = 0;
   const overflow = current.find(
-    ({ record }) => (entryCount += countEntries(record)) > MAX_ENTRY_COUNT,
+    ({ record }) => (entryCount += countEntries(record, soundingIds)) > MAX_ENTRY_COUNT,
   );
   for (const { record, firstRingMs } of current) {
     const isBeyondHorizon =

@@ -161,7 +161,7 @@ export class Oracle {
         updateRecord(record, current, { ...inputs, isSounding: soundingIds.has(id) }),
       );
     }
-    applyCapacity([...records.values()], inputs.nowMs);
+    applyCapacity([...records.values()], soundingIds, inputs.nowMs);
     return records;
   }
 }
