@@ -89,10 +89,14 @@ export class FakeAlarmQueue {
     this.endOverdueAlarms();
     const entry = this.getRingingEntries().find((ringing) => ringing.alarmId === alarmId);
     if (!entry) return;
+    const nowMs = this.host.getNowMs();
     for (const alarm of [...this.alarms.values()]) {
-      if (alarm.entry.groupId === entry.groupId) this.finishAlarm(alarm);
+      // The dismissal also answers a ring of the same meeting that the OS delivers late.
+      const isLate = alarm.ringStartedAtMs === null && alarm.entry.fireAtMs <= nowMs;
+      const isAnswered = isLate && alarm.entry.meetingId === entry.meetingId;
+      if (isAnswered || alarm.entry.groupId === entry.groupId) this.finishAlarm(alarm);
     }
-    this.logEvent(entry, 'dismissed', this.host.getNowMs());
+    this.logEvent(entry, 'dismissed', nowMs);
   }
 
   /** Sets every OS alarm again. A ringing entry gets one that is due now, which resumes its sound. */

@@ -16,6 +16,7 @@ const ANDROID_TITLES = [
   'applies a changed text with no OS call',
   // A notification has no delivery to wait for, so the entry starts within the call.
   'rings an overdue entry at once, after the call returns',
+  "discards the meeting's undelivered due entry with a dismissal",
   // The queue cannot tell a clock change from time that passed while the app was suspended.
   'rings an alarm that a clock change makes due',
   'rings at most maxRingMs more when the clock is set back',
