@@ -50,13 +50,13 @@ test('Delete all data leaves no row and returns to onboarding', async () => {
 });
 
 describe('reconnecting', () => {
-  async function reconnectAs(accountEmail: string) {
+  async function reconnectAs(accountEmail: string, confirmsReplacement = true) {
     const day = await startMeetingDay();
     await setAlarmOverrides(day.context, day.getMeeting().id, { offsetMin: 30 });
     day.phone.google.revokeGrant();
     await day.sync();
     day.phone.google.accountEmail = accountEmail;
-    await connectCalendar(day.context);
+    await connectCalendar(day.context, async () => confirmsReplacement);
     await day.phone.process.waitUntilIdle();
     return day;
   }
@@ -67,6 +67,12 @@ describe('reconnecting', () => {
 
   test('another account starts afresh', async () => {
     expect((await reconnectAs('other@example.com')).getPlannedTimes()).toEqual(['09:50']);
+  });
+
+  test('another account that the user turns down changes nothing', async () => {
+    const day = await reconnectAs('other@example.com', false);
+    expect(await day.sync()).toEqual({ type: 'failed', code: 'reconnect' });
+    expect(day.getPlannedTimes()).toEqual(['09:30']);
   });
 
   test('removes the notification', async () => {

@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { connectCalendar, type ConnectErrorCode } from '../../services/sync/connect-calendar';
+import { useNativeControls } from '../../ui/native-controls-context';
 import { showToast } from '../../ui/toast';
 import { useServices } from '../app-state/use-services';
 import { useSyncErrorText } from './use-sync-error-text';
@@ -16,6 +18,8 @@ interface CalendarConnection {
 
 export function useConnectCalendar({ showsToast = true } = {}): CalendarConnection {
   const services = useServices();
+  const { t } = useTranslation();
+  const nativeControls = useNativeControls();
   const getErrorText = useSyncErrorText();
   const [isConnecting, setIsConnecting] = useState(false);
   const [errorCode, setErrorCode] = useState<ConnectErrorCode | null>(null);
@@ -27,7 +31,15 @@ export function useConnectCalendar({ showsToast = true } = {}): CalendarConnecti
     isPendingRef.current = true;
     setIsConnecting(true);
     setErrorCode(null);
-    const result = await connectCalendar(services);
+    const result = await connectCalendar(services, (emails) =>
+      nativeControls.confirm({
+        title: t('account.replace.title', emails),
+        message: t('account.replace.message', emails),
+        confirmLabel: t('account.replace.confirm'),
+        cancelLabel: t('shared.cancel'),
+        isDestructive: true,
+      }),
+    );
     isPendingRef.current = false;
     setIsConnecting(false);
     if (result.type === 'failed') {

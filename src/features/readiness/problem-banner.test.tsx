@@ -68,3 +68,14 @@ test('leads to the explanation of the iOS notification fallback', async () => {
 
   expect(screen.getByText(/^Before iOS 26.1/)).toBeOnTheScreen();
 });
+
+test('asks before another account replaces the connected one', async () => {
+  const app = await renderApp({ events: EVENTS });
+  app.phone.google.revokeGrant();
+  await app.run(() => app.phone.appLifecycle.reopen());
+  app.phone.google.accountEmail = 'other@example.com';
+
+  await app.press('Sign in');
+
+  expect(app.controls.confirmation?.title).toBe('Switch to other@example.com?');
+});

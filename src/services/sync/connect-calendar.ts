@@ -16,6 +16,9 @@ export type ConnectResult =
 export type ConnectErrorCode =
   SyncErrorCode | Exclude<SignInResult, 'signedIn' | 'cancelled'> | 'notConfigured';
 
+/** Asks the user whether `nextEmail` should replace the connected `currentEmail`. */
+type ConfirmReplacement = (emails: { currentEmail: string; nextEmail: string }) => Promise<boolean>;
+
 /** The same account keeps its meetings and choices. Another account replaces them. */
 function storeAccount(context: ServiceContext, { accountEmail, calendars }: CalendarList): void {
   const { clock, database, store } = context;
@@ -29,8 +32,34 @@ function storeAccount(context: ServiceContext, { accountEmail, calendars }: Cale
   store.setState(readStoredState(database));
 }
 
-async function signIn(context: ServiceContext): Promise<ConnectResult> {
-  const { authClient, calendarSource, locks } = context;
+/** Stores the account of the new tokens. Unless that succeeds, it deletes them. */
+async function adoptAccount(
+  context: ServiceContext,
+  confirmReplacement: ConfirmReplacement,
+): Promise<ConnectResult> {
+  const { authClient, calendarSource, store } = context;
+  let isStored = false;
+  try {
+    const list = await calendarSource.listCalendars();
+    const nextEmail = list.accountEmail;
+    const currentEmail = store.getState().account?.email ?? nextEmail;
+    if (currentEmail !== nextEmail && !(await confirmReplacement({ currentEmail, nextEmail }))) {
+      return { type: 'cancelled' };
+    }
+    storeAccount(context, list);
+    context.accountVersion += 1;
+    isStored = true;
+    return { type: 'connected' };
+  } finally {
+    if (!isStored) await logFailure(context, 'deleteTokens', authClient.deleteTokens());
+  }
+}
+
+async function signIn(
+  context: ServiceContext,
+  confirmReplacement: ConfirmReplacement,
+): Promise<ConnectResult> {
+  const { authClient, locks } = context;
   if (!authClient.isConfigured) return { type: 'failed', code: 'notConfigured' };
   const result = await authClient.signIn();
   if (result === 'cancelled') return { type: 'cancelled' };
@@ -38,26 +67,21 @@ async function signIn(context: ServiceContext): Promise<ConnectResult> {
 
   // The new tokens may be another account's. No sync may use them until that is known.
   context.accountVersion += 1;
-  await locks.sync.runExclusive(async () => {
-    try {
-      storeAccount(context, await calendarSource.listCalendars());
-      context.accountVersion += 1;
-    } catch (error) {
-      await logFailure(context, 'deleteTokens', authClient.deleteTokens());
-      throw error;
-    }
-  });
-  return { type: 'connected' };
+  return locks.sync.runExclusive(() => adoptAccount(context, confirmReplacement));
 }
 
 /**
  * Signs in, for the first time or to reconnect. It never rejects. It resolves as soon as the
- * account is known; the first sync goes on in the background.
+ * account is known; the first sync goes on in the background. Without `confirmReplacement`, another
+ * account never replaces the connected one.
  */
-export function connectCalendar(context: ServiceContext): Promise<ConnectResult> {
+export function connectCalendar(
+  context: ServiceContext,
+  confirmReplacement: ConfirmReplacement = () => Promise.resolve(false),
+): Promise<ConnectResult> {
   return context.locks.account.runExclusive(async (): Promise<ConnectResult> => {
     try {
-      const result = await signIn(context);
+      const result = await signIn(context, confirmReplacement);
       if (result.type === 'connected') void syncCalendars(context, { isUserRequested: true });
       return result;
     } catch (error) {

@@ -3,6 +3,12 @@ import type { Section } from '../../section';
 export const account: Section<'de', 'account'> = {
   synced: 'Synchronisiert',
   offline: 'Du bist offline. Deine Alarme klingeln trotzdem.',
+  replace: {
+    title: 'Zu {{nextEmail}} wechseln?',
+    message:
+      'Die Termine von {{currentEmail}} und ihre Alarmeinstellungen werden von diesem Handy entfernt.',
+    confirm: 'Wechseln',
+  },
   errors: {
     reconnect: 'Kalender neu verbinden',
     network: 'Google ist nicht erreichbar. Prüfe deine Verbindung.',

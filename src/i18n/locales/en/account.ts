@@ -1,6 +1,12 @@
 export const account = {
   synced: 'Synced',
   offline: 'You’re offline. Your alarms still ring.',
+  replace: {
+    title: 'Switch to {{nextEmail}}?',
+    message:
+      'The meetings of {{currentEmail}} and their alarm settings are removed from this phone.',
+    confirm: 'Switch',
+  },
   errors: {
     reconnect: 'Reconnect calendar',
     network: 'Couldn’t reach Google. Check your connection.',

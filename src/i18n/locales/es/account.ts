@@ -3,6 +3,12 @@ import type { Section } from '../../section';
 export const account: Section<'es', 'account'> = {
   synced: 'Sincronizado',
   offline: 'No tienes conexión. Tus alarmas siguen sonando.',
+  replace: {
+    title: '¿Cambiar a {{nextEmail}}?',
+    message:
+      'Las reuniones de {{currentEmail}} y sus ajustes de alarma se quitarán de este teléfono.',
+    confirm: 'Cambiar',
+  },
   errors: {
     reconnect: 'Vuelve a conectar el calendario',
     network: 'No se pudo conectar con Google. Revisa tu conexión.',

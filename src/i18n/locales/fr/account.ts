@@ -3,6 +3,12 @@ import type { Section } from '../../section';
 export const account: Section<'fr', 'account'> = {
   synced: 'Synchronisé',
   offline: 'Vous êtes hors ligne. Vos alarmes sonnent toujours.',
+  replace: {
+    title: 'Passer à {{nextEmail}}\u00a0?',
+    message:
+      'Les réunions de {{currentEmail}} et leurs réglages d’alarme seront retirés de ce téléphone.',
+    confirm: 'Changer',
+  },
   errors: {
     reconnect: 'Reconnectez votre agenda',
     network: 'Google est injoignable. Vérifiez votre connexion.',

@@ -3,6 +3,12 @@ import type { Section } from '../../section';
 export const account: Section<'it', 'account'> = {
   synced: 'Sincronizzato',
   offline: 'Sei offline. Le sveglie suonano comunque.',
+  replace: {
+    title: 'Passare a {{nextEmail}}?',
+    message:
+      'Le riunioni di {{currentEmail}} e le relative impostazioni della sveglia saranno rimosse dal telefono.',
+    confirm: 'Cambia',
+  },
   errors: {
     reconnect: 'Ricollega il calendario',
     network: 'Google non è raggiungibile. Controlla la connessione.',

@@ -3,6 +3,12 @@ import type { Section } from '../../section';
 export const account: Section<'pt', 'account'> = {
   synced: 'Sincronizado',
   offline: 'Você está sem conexão. Seus alarmes continuam tocando.',
+  replace: {
+    title: 'Mudar para {{nextEmail}}?',
+    message:
+      'As reuniões de {{currentEmail}} e suas configurações de alarme serão removidas deste celular.',
+    confirm: 'Mudar',
+  },
   errors: {
     reconnect: 'Reconecte a agenda',
     network: 'Não foi possível acessar o Google. Verifique sua conexão.',

@@ -3,6 +3,11 @@ import type { Section } from '../../section';
 export const account: Section<'zh', 'account'> = {
   synced: '已同步',
   offline: '当前处于离线状态，闹钟仍会响铃。',
+  replace: {
+    title: '切换到 {{nextEmail}}？',
+    message: '{{currentEmail}} 的会议及其闹钟设置将从本机移除。',
+    confirm: '切换',
+  },
   errors: {
     reconnect: '重新连接日历',
     network: '无法连接 Google，请检查网络。',
