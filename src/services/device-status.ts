@@ -43,3 +43,11 @@ export async function requestDeviceAccess(
   }
   await refreshDeviceStatus(context);
 }
+
+/** Shows each OS prompt that the user has not answered yet, in turn. It never rejects. */
+export async function requestUnaskedPermissions(context: ServiceContext): Promise<void> {
+  const { permissions } = context.store.getState().deviceStatus;
+  for (const id of PERMISSION_IDS.filter((id) => permissions[id] === 'notAsked')) {
+    await logFailure(context, `requestDeviceAccess for ${id}`, requestDeviceAccess(context, id));
+  }
+}

@@ -94,6 +94,17 @@ describe('permissions step', () => {
     expect(app.phone.permissionManager.openedSettings).toEqual([]);
   });
 
+  test('shows the unanswered prompts on Continue', async () => {
+    const app = await openPermissions({ platform: 'ios' });
+
+    await app.press('Continue');
+
+    expect(app.phone.permissionManager.getCurrentStatus().permissions).toEqual({
+      notifications: 'granted',
+      alarmKit: 'granted',
+    });
+  });
+
   test('opens system settings after the prompt is refused', async () => {
     const app = await openPermissions();
     app.phone.permissionManager.promptAnswer = 'denied';

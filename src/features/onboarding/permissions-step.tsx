@@ -2,32 +2,28 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { requestUnaskedPermissions } from '../../services/device-status';
 import { Button } from '../../ui/button';
 import { IconHalo } from '../../ui/icon-halo';
-import { useAppState } from '../app-state/use-app-state';
+import { useServices } from '../app-state/use-services';
 import { PermissionGroup } from '../readiness/permission-group';
 import { openStep } from './onboarding-steps';
 import { StepLayout } from './step-layout';
 
 export function PermissionsStep(): ReactElement {
   const { t } = useTranslation();
-  // No alarm can ring before the OS prompts are answered, so Allow outranks Continue until then.
-  const hasPendingPrompt = useAppState(({ deviceStatus }) =>
-    Object.values(deviceStatus.permissions).includes('notAsked'),
-  );
+  const services = useServices();
+  // No alarm can ring before the OS prompts are answered, so Continue does not skip them.
+  function continueOnboarding(): void {
+    void requestUnaskedPermissions(services).then(() => openStep('offset'));
+  }
   return (
     <StepLayout
       step="permissions"
       illustration={<IconHalo icon={BellRing} size={112} />}
       title={t('onboarding.permissions.title')}
       message={t('onboarding.permissions.message')}
-      footer={
-        <Button
-          variant={hasPendingPrompt ? 'tonal' : 'primary'}
-          label={t('onboarding.continue')}
-          onPress={() => openStep('offset')}
-        />
-      }
+      footer={<Button label={t('onboarding.continue')} onPress={continueOnboarding} />}
     >
       <PermissionGroup />
     </StepLayout>
