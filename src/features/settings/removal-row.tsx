@@ -34,7 +34,10 @@ export function RemovalRow({ kind }: { kind: keyof typeof REMOVALS }): ReactElem
     setIsRemoving(true);
     try {
       await removeData(services);
-      showToast({ type: 'success', message: t(`settings.${kind}.done`) });
+      // After Delete all data, onboarding is the confirmation, and a toast would cover its button.
+      if (kind === 'disconnect') {
+        showToast({ type: 'success', message: t('settings.disconnect.done') });
+      }
     } catch (error) {
       services.logger.logError(`Removal of kind ${kind} failed`, error);
       showToast({ type: 'error', message: t('settings.data.removalFailed') });

@@ -144,6 +144,5 @@ export const settings: Section<'de', 'settings'> = {
     message:
       'Alle Termine, Alarme und Einstellungen der App werden endgültig gelöscht, und du wirst abgemeldet. Dein Google Kalender bleibt unverändert.',
     confirm: 'Löschen',
-    done: 'Alle Daten gelöscht',
   },
 };

@@ -139,6 +139,5 @@ export const settings = {
     message:
       'This erases every meeting, alarm and setting in the app and signs you out. It can’t be undone. Your Google Calendar isn’t changed.',
     confirm: 'Delete',
-    done: 'All data deleted',
   },
 } as const;

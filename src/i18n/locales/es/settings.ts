@@ -144,6 +144,5 @@ export const settings: Section<'es', 'settings'> = {
     message:
       'Se borrarán todas las reuniones, alarmas y ajustes de la app y se cerrará tu sesión. No se puede deshacer. Tu Google Calendar no cambia.',
     confirm: 'Eliminar',
-    done: 'Datos eliminados',
   },
 };

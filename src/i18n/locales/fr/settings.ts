@@ -143,6 +143,5 @@ export const settings: Section<'fr', 'settings'> = {
     message:
       'Les réunions, les alarmes et les réglages de l’app seront tous définitivement effacés, et votre compte sera déconnecté. Votre Google Agenda reste intact.',
     confirm: 'Supprimer',
-    done: 'Données supprimées',
   },
 };

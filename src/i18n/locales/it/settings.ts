@@ -144,6 +144,5 @@ export const settings: Section<'it', 'settings'> = {
     message:
       'Tutte le riunioni, le sveglie e le impostazioni dell’app saranno eliminate per sempre e uscirai dall’account. Google Calendar non cambia.',
     confirm: 'Elimina',
-    done: 'Dati eliminati',
   },
 };

@@ -143,6 +143,5 @@ export const settings: Section<'pt', 'settings'> = {
     message:
       'Isso exclui as reuniões, os alarmes e as configurações do app e desconecta sua conta. Não dá para desfazer. Seu Google Agenda não muda.',
     confirm: 'Excluir',
-    done: 'Dados excluídos',
   },
 };

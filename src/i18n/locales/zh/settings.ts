@@ -136,6 +136,5 @@ export const settings: Section<'zh', 'settings'> = {
     message:
       '这会清除应用中的所有会议、闹钟和设置并退出登录，且无法撤销。你的 Google 日历不受影响。',
     confirm: '删除',
-    done: '已删除所有数据',
   },
 };
