@@ -6,8 +6,10 @@ import {
   SNOOZE_LENGTH_RANGE_MIN,
 } from '../domain/limits';
 import type { Settings } from '../domain/settings';
+import { isLongPause } from '../domain/sync/sync-policy';
 import { reconcileAlarms } from './alarms/reconcile-alarms';
 import type { ServiceContext } from './service-context';
+import { syncCalendars } from './sync/sync-calendars';
 
 /** The state changes before the first await. Rejects, changing nothing, if the write fails. */
 export async function updateSettings(
@@ -21,4 +23,7 @@ export async function updateSettings(
   writeSettings(context.database, settings);
   context.store.setState({ settings });
   await reconcileAlarms(context);
+  if (isLongPause(patch.pausedUntilMs ?? null, context.clock.getNowMs())) {
+    void syncCalendars(context, { isUserRequested: true });
+  }
 }

@@ -1,6 +1,7 @@
 import { buildGoogleEvent } from '../../dev/google/google-event';
 import { HOUR_MS } from '../../src/domain/duration';
 import { setAlarmOverrides } from '../../src/services/meetings/set-alarm-overrides';
+import { setAlarmSwitch } from '../../src/services/meetings/set-alarm-switch';
 import { parseTime, REVIEW, startMeetingDay } from '../support/meeting-day';
 
 function buildResponse(responseStatus: string) {
@@ -16,6 +17,16 @@ describe('filters', () => {
     ['allDay', { allDay: true }, {}],
     ['unansweredAtNight', { ...unanswered, startMs: parseTime('22:10') }, {}],
     ['unansweredAtNight', { ...unanswered, startMs: parseTime('Tue 07:09') }, {}],
+    [
+      'unansweredAtNight',
+      { ...unanswered, startMs: parseTime('23:55') },
+      { defaultOffsetMin: 120 },
+    ],
+    [
+      'unansweredAtNight',
+      { ...unanswered, startMs: parseTime('22:00') },
+      { ringAgainAtStart: true },
+    ],
     ['unanswered', unanswered, { ringUnanswered: false }],
     ['tentative', buildResponse('tentative'), { ringTentative: false }],
     ['noJoinUrl', { hangoutLink: undefined }, { requireJoinUrl: true }],
@@ -50,8 +61,17 @@ describe('filters', () => {
 
   test("gives way to the meeting's own switch", async () => {
     const day = await startMeetingDay({ events: [{ ...REVIEW, ...buildResponse('declined') }] });
-    await setAlarmOverrides(day.context, day.getMeeting().id, { alarmEnabled: true });
+    await setAlarmSwitch(day.context, day.getMeeting(), true);
     expect(day.getPlannedTimes()).toEqual(['09:50']);
+  });
+
+  test('still applies to a meeting that was switched off and on again', async () => {
+    const day = await startMeetingDay();
+    await setAlarmSwitch(day.context, day.getMeeting(), false);
+    await setAlarmSwitch(day.context, day.getMeeting(), true);
+    day.phone.google.updateEvent('review', buildResponse('declined'));
+    await day.sync();
+    expect(day.getPlannedTimes()).toEqual([]);
   });
 });
 

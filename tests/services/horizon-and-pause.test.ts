@@ -80,6 +80,13 @@ describe('pause', () => {
     expect(day.getRingTimes()).toEqual(expected);
   });
 
+  test('syncs the meetings that follow a pause longer than the sync window', async () => {
+    const day = await startMeetingDay({ events: [{ startMs: parseTime('10:00') + 36 * DAY_MS }] });
+    await updateSettings(day.context, { pausedUntilMs: parseTime('00:00') + 35 * DAY_MS });
+    await day.phone.process.waitUntilIdle();
+    expect(day.getPlannedTimes()).toEqual(['Day 36 09:50']);
+  });
+
   test('keeps alarms scheduled after a pause longer than the horizon', async () => {
     const day = await startMeetingDay({
       events: [{ startMs: parseTime('10:00') + 21 * DAY_MS }],

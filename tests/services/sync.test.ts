@@ -139,3 +139,17 @@ describe('failures', () => {
     expect(day.phone.notifier.history.map(({ id }) => id)).toEqual(expected);
   });
 });
+
+test.each([
+  ['serverError', ['sync']],
+  ['network', []],
+])('a day of %s with an hour offline has notified %j', async (fault, expected) => {
+  const day = await startSyncedDay({ events: [] });
+  day.phone.google.queueFault(fault, { count: Infinity });
+  await day.advanceTo('23:00');
+  day.phone.setOnline(false);
+  await day.advanceTo('Tue 00:00');
+  day.phone.setOnline(true);
+  await day.advanceTo('Tue 11:00');
+  expect(day.phone.notifier.history.map(({ id }) => id)).toEqual(expected);
+});

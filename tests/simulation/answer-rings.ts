@@ -55,13 +55,13 @@ export async function endFollowUp(world: World, target: number, isJoin: boolean)
   app.setKill(null);
   const { context } = await app.open();
   const state = context.store.getState();
-  const choices = state.meetings.flatMap((meeting) =>
-    getAlarmTimeline(meeting, getAlarmStatus(meeting, state), state).followUps.map((alarm) => ({
-      meeting,
-      alarm,
-    })),
-  );
-  const choice = choices[target % choices.length];
+  const choices = state.meetings.flatMap((meeting) => {
+    const status = getAlarmStatus(meeting, state);
+    const alarms = isJoin ? status.alarms : getAlarmTimeline(meeting, status, state).followUps;
+    return alarms.map((alarm) => ({ meeting, alarm }));
+  });
+  // Join has an effect only shortly before the start, so it goes to the next meeting.
+  const choice = choices[isJoin ? 0 : target % choices.length];
   if (choice === undefined || oracle.getSoundingIds().size > 0) return;
   const { meeting, alarm } = choice;
   const record = oracle.records.get(getRecordId({ ...meeting, key: getMeetingKey(meeting.title) }));

@@ -10,6 +10,8 @@ const DEFAULT_COLOR = '#4285f4';
 
 const CALENDAR_LIST_QUERY = {
   minAccessRole: 'reader',
+  // Otherwise hiding an enabled calendar in Google would remove its alarms.
+  showHidden: 'true',
   maxResults: '250',
   fields: 'kind,nextPageToken,items(id,summary,summaryOverride,backgroundColor,accessRole,primary)',
 };

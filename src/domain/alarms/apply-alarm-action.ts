@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../duration';
 import { endInstance, isActive, isPending, isRinging, type AlarmInstance } from './alarm-instance';
 import { FINAL_LEAD_MS } from './get-active-alarms';
 import { getRingingMeetings } from './get-ringing-meetings';
@@ -32,17 +33,21 @@ function createSnoozeTransition(listedIds: readonly string[], inputs: PlanInputs
   };
 }
 
+/** This close to the start, a user who joins is in the call and needs no first ring either. */
+const PUNCTUAL_JOIN_LEAD_MS = 5 * MINUTE_MS;
+
 /**
- * Joining ends the meeting's ring. From Home or Meeting detail it ends a pending second ring, but
- * only shortly before the start: earlier, the user may just be trying the link.
+ * Joining ends the meeting's ring. From Home or Meeting detail it ends a pending ring, but only
+ * shortly before the start: earlier, the user may just be trying the link.
  */
 function findJoinedInstance(meetingId: string, inputs: PlanInputs): AlarmInstance | undefined {
   const instances = inputs.alarmInstances.get(meetingId) ?? [];
   const ringing = instances.find(isRinging);
   if (ringing !== undefined) return ringing;
   const pending = instances.filter(isPending);
-  if (pending.some(({ kind }) => kind === 'primary')) return undefined;
-  return pending.find(({ meetingStartMs }) => inputs.nowMs >= meetingStartMs - FINAL_LEAD_MS);
+  const awaitsFirstRing = pending.some(({ kind }) => kind === 'primary');
+  const leadMs = awaitsFirstRing ? PUNCTUAL_JOIN_LEAD_MS : FINAL_LEAD_MS;
+  return pending.find(({ meetingStartMs }) => inputs.nowMs >= meetingStartMs - leadMs);
 }
 
 function createJoinTransition(

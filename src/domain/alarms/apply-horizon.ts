@@ -3,7 +3,7 @@ import type { AlarmInputs } from './alarm-inputs';
 import type { AlarmInstance } from './alarm-instance';
 
 export const HORIZON_DAYS = 14;
-export const MAX_PLAN_ENTRY_COUNT = 50;
+const MAX_PLAN_ENTRY_COUNT = 50;
 
 /** The active alarms of one meeting, earliest first. They enter the plan together or not at all. */
 export type AlarmSequence = [AlarmInstance, ...AlarmInstance[]];
@@ -16,6 +16,11 @@ export interface HorizonResult {
   horizonNoticeAtMs: number | null;
 }
 
+/** The horizon counts from the end of a pause, so that alarms resume with the app closed. */
+export function getHorizonEndMs(pausedUntilMs: number | null, nowMs: number): number {
+  return Math.max(nowMs, pausedUntilMs ?? nowMs) + HORIZON_DAYS * DAY_MS;
+}
+
 function hasReservedSlot([next]: AlarmSequence): boolean {
   return next.kind !== 'primary' || next.state === 'ringing';
 }
@@ -25,8 +30,7 @@ export function applyHorizon(
   sequences: AlarmSequence[],
   { settings, nowMs }: Pick<AlarmInputs, 'settings' | 'nowMs'>,
 ): HorizonResult {
-  // The horizon counts from the end of a pause, so that alarms resume with the app closed.
-  const horizonEndMs = Math.max(nowMs, settings.pausedUntilMs ?? nowMs) + HORIZON_DAYS * DAY_MS;
+  const horizonEndMs = getHorizonEndMs(settings.pausedUntilMs, nowMs);
   const alarms = sequences.filter(hasReservedSlot).flat();
   const candidates = sequences
     .filter((sequence) => !hasReservedSlot(sequence))

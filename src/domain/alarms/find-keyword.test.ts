@@ -6,6 +6,9 @@ test.each([
   ['Weekly  1:1', 'weekly 1:1'],
   ['[hold] Offsite', '[hold]'],
   ['部门午餐会', '午餐'],
+  ['Team stand-up', 'Stand up'],
+  ['Team stand-up', 'standup'],
+  ['Team standup', 'stand-up'],
   ['Straßenfest', 'strassenfest'],
 ])('finds in %j the keyword %j', (title, keyword) => {
   expect(findKeyword(title, ['unrelated', keyword])).toBe(keyword);

@@ -4,7 +4,14 @@ import { normalizeText } from '../normalize-text';
 const WORD_CHARACTER_PATTERN = /[0-9a-z\u00e0-\u00f6\u00f8-\u052f]/;
 
 /** A reconcile tests every meeting against the same list, so each list is normalized once. */
-const normalizedByKeywords = new WeakMap<readonly string[], string[]>();
+const normalizedByKeywords = new WeakMap<readonly string[], string[][]>();
+
+/** "Stand-up" is also written "stand up" and "standup". */
+function getSpellings(text: string): string[] {
+  const normalized = normalizeText(text);
+  if (!normalized.includes('-')) return [normalized];
+  return [' ', ''].map((separator) => normalizeText(normalized.replaceAll('-', separator)));
+}
 
 function isInsideWord(text: string, index: number): boolean {
   return (
@@ -27,8 +34,11 @@ function containsWholeWords(text: string, words: string): boolean {
  */
 export function findKeyword(title: string, keywords: readonly string[]): string | null {
   if (keywords.length === 0) return null;
-  const text = normalizeText(title);
-  const normalized = normalizedByKeywords.get(keywords) ?? keywords.map(normalizeText);
+  const titles = getSpellings(title);
+  const normalized = normalizedByKeywords.get(keywords) ?? keywords.map(getSpellings);
   normalizedByKeywords.set(keywords, normalized);
-  return keywords[normalized.findIndex((words) => containsWholeWords(text, words))] ?? null;
+  const index = normalized.findIndex((spellings) =>
+    spellings.some((words) => titles.some((text) => containsWholeWords(text, words))),
+  );
+  return keywords[index] ?? null;
 }

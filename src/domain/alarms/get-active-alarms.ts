@@ -29,7 +29,7 @@ export interface MeetingAlarmState {
 }
 
 /** Moves a ring time that falls in a pause to shortly before the start, but not into the pause. */
-export function deferPastPause({ meeting, settings }: MeetingAlarmState, fireAtMs: number): number {
+function deferPastPause({ meeting, settings }: MeetingAlarmState, fireAtMs: number): number {
   const { pausedUntilMs } = settings;
   if (pausedUntilMs === null || fireAtMs >= pausedUntilMs) return fireAtMs;
   return Math.max(pausedUntilMs, meeting.startMs - FINAL_LEAD_MS);
@@ -47,6 +47,24 @@ function createAlarm(
   const alarm = createAlarmInstance(identity, meeting.title, fireAtMs);
   const retryCount = instances.filter((instance) => isWronglyExpired(instance, nowMs)).length;
   return retryCount === 0 ? alarm : { ...alarm, id: `${alarm.id}_${retryCount}` };
+}
+
+function isLongLead({ meeting }: MeetingAlarmState, leadAtMs: number): boolean {
+  return leadAtMs + LONG_LEAD_RING_MS < meeting.startMs - FINAL_LEAD_MS;
+}
+
+/** Returns each instant at which the meeting would start to ring if nobody answered. */
+export function getRingTimesMs(state: MeetingAlarmState): number[] {
+  const { meeting, instances, settings, nowMs } = state;
+  const ringAtMs = deferPastPause(state, state.ringAtMs);
+  const isTooSoon = instances.length === 0 && ringAtMs < nowMs && nowMs < meeting.startMs;
+  const hasRepeat = settings.repeatUntilDismissed && isLongLead(state, ringAtMs);
+  return [
+    ringAtMs,
+    ...(isTooSoon ? [nowMs] : []),
+    ...(hasRepeat ? [meeting.startMs - FINAL_LEAD_MS] : []),
+    ...(settings.ringAgainAtStart ? [meeting.startMs] : []),
+  ];
 }
 
 function planPrimary(state: MeetingAlarmState, stored?: AlarmInstance): AlarmInstance | null {
@@ -67,8 +85,8 @@ function planSnooze(
 ): AlarmInstance | null {
   if (snoozed.snoozedUntilMs === null) return null;
   const fireAtMs = deferPastPause(state, snoozed.snoozedUntilMs);
-  // Without a stored row, the snooze ran out while the meeting was silenced.
-  if (stored === undefined && fireAtMs <= state.nowMs) return null;
+  // A snooze that ran out while the meeting was silenced rings at once, until the start.
+  if (stored === undefined && state.meeting.startMs <= state.nowMs) return null;
   return createAlarm(state, 'snooze', snoozed.snoozesUsed + 1, fireAtMs);
 }
 
@@ -92,8 +110,7 @@ function planRepeat(
   stored?: AlarmInstance,
 ): AlarmInstance | null {
   const resumeAtMs = state.meeting.startMs - FINAL_LEAD_MS;
-  const isLongLead = lead.fireAtMs + LONG_LEAD_RING_MS < resumeAtMs;
-  if (!state.settings.repeatUntilDismissed || !isLongLead) return null;
+  if (!state.settings.repeatUntilDismissed || !isLongLead(state, lead.fireAtMs)) return null;
   const alarm = createAlarm(state, 'repeat', lead.snoozesUsed, deferPastPause(state, resumeAtMs));
   return stored !== undefined || isActive(lead) || isRestorable(state, alarm) ? alarm : null;
 }

@@ -1,7 +1,7 @@
 import type { Meeting } from '../meeting';
 import type { AlarmInputs } from './alarm-inputs';
 import { isRinging, isSameRing, type AlarmInstance, type AlarmKind } from './alarm-instance';
-import { deferPastPause, getActiveAlarms, type MeetingAlarmState } from './get-active-alarms';
+import { getActiveAlarms, getRingTimesMs, type MeetingAlarmState } from './get-active-alarms';
 import { getFilterReason, type FilterReason } from './get-filter-reason';
 import { resolveAlarmChoices } from './resolve-alarm-choices';
 
@@ -37,14 +37,10 @@ function getSwitchReason(
   alarmEnabled: boolean | null,
   inputs: AlarmInputs,
 ): SilentReason | null {
-  const { meeting, instances, settings, nowMs } = state;
+  const { meeting, settings } = state;
   if (meeting.allDay) return 'allDay';
   if (alarmEnabled !== null) return alarmEnabled ? null : 'switchedOff';
-  // A too-soon alarm rings now rather than at its ring time, so the night rule checks both.
-  const ringAtMs = deferPastPause(state, state.ringAtMs);
-  const wouldRingNow = instances.length === 0 && ringAtMs < nowMs && nowMs < meeting.startMs;
-  const ringTimesMs = wouldRingNow ? [ringAtMs, nowMs] : [ringAtMs];
-  return getFilterReason(meeting, settings, ringTimesMs, inputs.timeZone);
+  return getFilterReason(meeting, settings, getRingTimesMs(state), inputs.timeZone);
 }
 
 function getGlobalReason({ meeting, settings, nowMs }: MeetingAlarmState): SilentReason | null {

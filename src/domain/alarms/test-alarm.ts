@@ -2,7 +2,7 @@ import { SECOND_MS } from '../duration';
 import { createAlarmInstance, type AlarmInstance } from './alarm-instance';
 
 export const TEST_MEETING_ID = 'test-alarm';
-export const TEST_ALARM_DELAY_MS = 10 * SECOND_MS;
+const TEST_ALARM_DELAY_MS = 10 * SECOND_MS;
 
 /** A test alarm has no meeting. It rings whatever the switches and the pause say. */
 export function createTestAlarm(nowMs: number): AlarmInstance {

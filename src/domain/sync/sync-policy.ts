@@ -1,14 +1,31 @@
+import { getHorizonEndMs } from '../alarms/apply-horizon';
 import type { Account, Calendar, SyncErrorCode } from '../calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../duration';
 
 export const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
-export const SNAPSHOT_PAST_MS = DAY_MS;
-export const SNAPSHOT_FUTURE_MS = 30 * DAY_MS;
 
+const SNAPSHOT_PAST_MS = DAY_MS;
+const SNAPSHOT_FUTURE_MS = 30 * DAY_MS;
+const MAX_SNAPSHOT_FUTURE_MS = 180 * DAY_MS;
 const MAX_SNAPSHOT_AGE_MS = 6 * HOUR_MS;
 const FAILURE_NOTICE_DELAY_MS = DAY_MS;
 const DEFAULT_BACKOFF_MS = MINUTE_MS;
 const MAX_BACKOFF_MS = HOUR_MS;
+
+/** True if the alarms that follow the pause reach beyond the usual window. */
+export function isLongPause(pausedUntilMs: number | null, nowMs: number): boolean {
+  return getHorizonEndMs(pausedUntilMs, nowMs) > nowMs + SNAPSHOT_FUTURE_MS;
+}
+
+export function getSnapshotWindow(
+  pausedUntilMs: number | null,
+  nowMs: number,
+): { fromMs: number; untilMs: number } {
+  const untilMs = isLongPause(pausedUntilMs, nowMs)
+    ? Math.min(getHorizonEndMs(pausedUntilMs, nowMs), nowMs + MAX_SNAPSHOT_FUTURE_MS)
+    : nowMs + SNAPSHOT_FUTURE_MS;
+  return { fromMs: nowMs - SNAPSHOT_PAST_MS, untilMs };
+}
 
 /** The passage of time is not a change, so only a new snapshot moves the window forward. */
 export function isSnapshotDue({ lastSnapshotAtMs }: Calendar, nowMs: number): boolean {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AgendaEntry } from '../../domain/agenda/build-agenda';
-import { setAlarmOverrides } from '../../services/meetings/set-alarm-overrides';
+import { setAlarmSwitch } from '../../services/meetings/set-alarm-switch';
 import { Switch } from '../../ui/switch';
 import { SPACING } from '../../ui/theme/metrics';
 import { useRunWrite } from '../app-state/use-run-write';
@@ -52,9 +52,7 @@ function MeetingRowContent({ entry }: { entry: AgendaEntry }): ReactElement {
           key={meeting.id}
           value={status.isSwitchOn}
           accessibilityLabel={t('home.row.alarmSwitch', { title: texts.title })}
-          onChange={(alarmEnabled) =>
-            void runWrite(setAlarmOverrides(services, meeting.id, { alarmEnabled }))
-          }
+          onChange={(isOn) => void runWrite(setAlarmSwitch(services, meeting, isOn))}
         />
       )}
     </View>

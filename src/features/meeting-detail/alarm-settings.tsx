@@ -12,6 +12,7 @@ import { getScopeChoices } from '../../domain/alarms/get-scope-choices';
 import type { AlarmOverrides, Meeting } from '../../domain/meeting';
 import { useFormatters } from '../../i18n/i18n-provider';
 import { setAlarmOverrides } from '../../services/meetings/set-alarm-overrides';
+import { setAlarmSwitch } from '../../services/meetings/set-alarm-switch';
 import { Group } from '../../ui/group';
 import { ListRow } from '../../ui/list-row';
 import { Note } from '../../ui/note';
@@ -91,7 +92,7 @@ export function AlarmSettings({ meeting, inputs }: AlarmSettingsProps): ReactEle
           title={t('meeting.settings.alarm')}
           explanation={switchTexts.explanation}
           value={alarmEnabled.value}
-          onChange={(isOn) => saveOverrides({ alarmEnabled: isOn })}
+          onChange={(isOn) => void runWrite(setAlarmSwitch(services, meeting, isOn, scope))}
         />
         <ListRow
           icon={Clock}

@@ -6,10 +6,9 @@ import { mergeSnapshot } from '../../domain/sync/merge-snapshot';
 import { selectMeetingsAfterUpsert } from '../../domain/sync/select-meetings';
 import {
   getFailurePatch,
+  getSnapshotWindow,
   getSuccessPatch,
   isSnapshotDue,
-  SNAPSHOT_FUTURE_MS,
-  SNAPSHOT_PAST_MS,
 } from '../../domain/sync/sync-policy';
 import { readAccountState } from '../read-stored-state';
 import type { ServiceContext } from '../service-context';
@@ -90,8 +89,7 @@ export async function syncCalendar(
       }
       patchCalendar(context, id, { syncToken: null });
     }
-    const nowMs = clock.getNowMs();
-    const window = { fromMs: nowMs - SNAPSHOT_PAST_MS, untilMs: nowMs + SNAPSHOT_FUTURE_MS };
+    const window = getSnapshotWindow(store.getState().settings.pausedUntilMs, clock.getNowMs());
     const snapshot = await calendarSource.fetchSnapshot(id, window);
     if (isDiscarded()) return false;
     return commitSnapshot(context, calendar, snapshot);

@@ -14,10 +14,11 @@ export interface SyncOptions {
   isUserRequested: boolean;
 }
 
-/** Time offline does not count towards the notice that a sync keeps failing. */
+/** Going offline explains a connection failure, so it does not count towards the failure notice. */
 function resetFailureTimes(context: ServiceContext): void {
-  for (const { id, failingSinceMs } of context.store.getState().calendars) {
-    if (failingSinceMs !== null) patchCalendar(context, id, { failingSinceMs: null });
+  for (const { id, lastError } of context.store.getState().calendars) {
+    if (lastError === 'network' || lastError === 'timeout')
+      patchCalendar(context, id, { failingSinceMs: null });
   }
 }
 

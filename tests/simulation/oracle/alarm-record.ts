@@ -102,8 +102,9 @@ export function cancelRecordRing(record: AlarmRecord, kind: RingKind): void {
     );
 }
 
-/** Join outside the ring screen counts in the last 15 minutes, and never before the first ring. */
+/** Join outside the ring screen counts in the last 15 minutes, or 5 before the first ring. */
 export function joinRecordEarly(record: AlarmRecord, nowMs: number): void {
   const awaitsFirstRing = record.snoozeCount === 0 && findRing(record, 'lead') !== undefined;
-  if (!awaitsFirstRing && nowMs >= record.startMs - FINAL_LEAD_MS) dismissRecord(record, true);
+  const leadMs = awaitsFirstRing ? 5 * MINUTE_MS : FINAL_LEAD_MS;
+  if (nowMs >= record.startMs - leadMs) dismissRecord(record, true);
 }

@@ -32,7 +32,8 @@ function expectLead(record: AlarmRecord, ringAtMs: number, { known, nowMs }: Upd
   const { startMs, snoozedUntilMs } = record;
   if (record.finishedKinds.includes('lead')) return undefined;
   if (snoozedUntilMs !== null) {
-    return expectRing(record, 'lead', applyPause(snoozedUntilMs, startMs, known.settings), nowMs);
+    const atMs = applyPause(snoozedUntilMs, startMs, known.settings);
+    return nowMs < startMs ? requireRing('lead', atMs) : expectRing(record, 'lead', atMs, nowMs);
   }
   if (ringAtMs > nowMs) return requireRing('lead', ringAtMs);
   const previous = findRing(record, 'lead');
@@ -90,6 +91,11 @@ export function updateRecord(
   const ringAtMs = getRingTimeMs(meeting, known);
   const isNew = !hasEverRung && !previous.expectedRings.some(({ isRequired }) => isRequired);
   const ringTimesMs = isNew && ringAtMs < nowMs && nowMs < startMs ? [ringAtMs, nowMs] : [ringAtMs];
+  const { repeatUntilDismissed, ringAgainAtStart } = known.settings;
+  if (repeatUntilDismissed && startMs - ringAtMs > 30 * MINUTE_MS) {
+    ringTimesMs.push(startMs - FINAL_LEAD_MS);
+  }
+  if (ringAgainAtStart) ringTimesMs.push(startMs);
   if (isSilenced(meeting, known, { nowMs, timeZone, ringTimesMs })) {
     return silenceRecord(record, inputs.isSounding && record === previous);
   }
