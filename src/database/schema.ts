@@ -1,23 +1,9 @@
-import {
-  customType,
-  index,
-  integer,
-  sqliteTable,
-  text,
-  uniqueIndex,
-} from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { ALARM_KINDS, ALARM_STATES } from '../domain/alarms/alarm-instance';
 import type { Account, EventType, OwnResponse, SyncErrorCode } from '../domain/calendar';
 import type { Meeting } from '../domain/meeting';
 import type { Settings } from '../domain/settings';
-
-/** Unlike drizzle's boolean mode, it keeps null when bound through a placeholder. */
-const boolean = customType<{ data: boolean; driverData: number | null }>({
-  dataType: () => 'integer',
-  toDriver: (value: boolean | null) => (value === null ? null : Number(value)),
-  fromDriver: (value) => value === 1,
-});
 
 /** A meeting that is on several calendars has one row for each, all with the same `id`. */
 export const meetings = sqliteTable(
@@ -33,13 +19,13 @@ export const meetings = sqliteTable(
     title: text().notNull(),
     startMs: integer().notNull(),
     endMs: integer(),
-    allDay: boolean().notNull(),
+    allDay: integer({ mode: 'boolean' }).notNull(),
     joinUrl: text(),
     location: text(),
     ownResponse: text().$type<OwnResponse>(),
     eventType: text().$type<EventType>().notNull(),
     status: text().$type<Meeting['status']>().notNull(),
-    alarmEnabled: boolean(),
+    alarmEnabled: integer({ mode: 'boolean' }),
     offsetMin: integer(),
     snoozeCountOverride: integer(),
     alarmGeneration: integer().notNull(),
@@ -51,7 +37,7 @@ export const meetings = sqliteTable(
 
 export const seriesOverrides = sqliteTable('series_overrides', {
   seriesKey: text().primaryKey(),
-  alarmEnabled: boolean(),
+  alarmEnabled: integer({ mode: 'boolean' }),
   offsetMin: integer(),
   snoozeCountOverride: integer(),
 });
@@ -67,12 +53,12 @@ export const alarmInstances = sqliteTable(
     state: text({ enum: ALARM_STATES }).notNull(),
     fireAtMs: integer().notNull(),
     snoozesUsed: integer().notNull(),
-    isTooSoon: boolean().notNull(),
+    isTooSoon: integer({ mode: 'boolean' }).notNull(),
     title: text().notNull(),
     firedAtMs: integer(),
     endedAtMs: integer(),
     snoozedUntilMs: integer(),
-    hasSchedulingError: boolean().notNull(),
+    hasSchedulingError: integer({ mode: 'boolean' }).notNull(),
   },
   (table) => [index('alarm_instances_meeting_start').on(table.meetingStartMs)],
 );
@@ -81,26 +67,26 @@ export const alarmInstances = sqliteTable(
 export const settings = sqliteTable('settings', {
   defaultOffsetMin: integer().notNull(),
   toneId: text().$type<Settings['toneId']>().notNull(),
-  vibrate: boolean().notNull(),
+  vibrate: integer({ mode: 'boolean' }).notNull(),
   vibration: text().$type<Settings['vibration']>().notNull(),
-  repeatUntilDismissed: boolean().notNull(),
+  repeatUntilDismissed: integer({ mode: 'boolean' }).notNull(),
   repeatIntervalSec: integer().notNull(),
-  ringAgainAtStart: boolean().notNull(),
+  ringAgainAtStart: integer({ mode: 'boolean' }).notNull(),
   dismissMode: text().$type<Settings['dismissMode']>().notNull(),
   snoozeMin: integer().notNull(),
   snoozeMax: integer().notNull(),
-  allAlarmsEnabled: boolean().notNull(),
+  allAlarmsEnabled: integer({ mode: 'boolean' }).notNull(),
   pausedUntilMs: integer(),
   theme: text().$type<Settings['theme']>().notNull(),
   language: text().$type<Settings['language']>().notNull(),
-  isOnboarded: boolean().notNull(),
-  ringDeclined: boolean().notNull(),
-  ringFocusTime: boolean().notNull(),
-  ringFromGmail: boolean().notNull(),
-  ringTentative: boolean().notNull(),
-  ringUnanswered: boolean().notNull(),
-  ringUnansweredAtNight: boolean().notNull(),
-  requireJoinUrl: boolean().notNull(),
+  isOnboarded: integer({ mode: 'boolean' }).notNull(),
+  ringDeclined: integer({ mode: 'boolean' }).notNull(),
+  ringFocusTime: integer({ mode: 'boolean' }).notNull(),
+  ringFromGmail: integer({ mode: 'boolean' }).notNull(),
+  ringTentative: integer({ mode: 'boolean' }).notNull(),
+  ringUnanswered: integer({ mode: 'boolean' }).notNull(),
+  ringUnansweredAtNight: integer({ mode: 'boolean' }).notNull(),
+  requireJoinUrl: integer({ mode: 'boolean' }).notNull(),
   silencedKeywords: text({ mode: 'json' }).$type<string[]>().notNull(),
 });
 
@@ -114,8 +100,8 @@ export const calendars = sqliteTable('calendars', {
   id: text().primaryKey(),
   name: text().notNull(),
   color: text().notNull(),
-  isOwned: boolean().notNull(),
-  isEnabled: boolean().notNull(),
+  isOwned: integer({ mode: 'boolean' }).notNull(),
+  isEnabled: integer({ mode: 'boolean' }).notNull(),
   syncToken: text(),
   lastSyncAtMs: integer(),
   lastSnapshotAtMs: integer(),

@@ -3,7 +3,11 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
 
-/** Inserts `rows`, replacing those with the same `keyColumns`, through one prepared statement. */
+/**
+ * Inserts `rows`, replacing those with the same `keyColumns`, through one prepared statement.
+ * Values are bound as they are, so `table` must have no JSON column. drizzle's column encoders are
+ * slow for thousands of rows, and would turn a null boolean into false.
+ */
 export function upsertRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
@@ -14,7 +18,7 @@ export function upsertRows<Table extends SQLiteTable>(
   const names = Object.keys(getTableColumns(table));
   const statement = database
     .insert<SQLiteTable>(table)
-    .values(Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])))
+    .values(Object.fromEntries(names.map((name) => [name, sql`${sql.placeholder(name)}`])))
     .onConflictDoUpdate({
       target: keyColumns,
       set: Object.fromEntries(names.map((name) => [name, sql`excluded.${sql.identifier(name)}`])),
