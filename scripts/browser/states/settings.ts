@@ -106,6 +106,16 @@ export const SETTINGS_STATES: ScreenState[] = [
   },
   {
     ...CONNECTED,
+    name: 'replace-account-confirmation',
+    setUp: ({ phone, services, context }) => {
+      phone.google.revokeGrant();
+      phone.google.accountEmail = 'private@example.com';
+      return services.syncCalendars(context);
+    },
+    steps: ({ press, t }) => press(t('settings.account.reconnect')),
+  },
+  {
+    ...CONNECTED,
     name: 'offline-with-skipped-event',
     scenario: {
       events: [{ summary: 'Malformed', startsInMin: 60, start: { dateTime: 'soon' } }],
