@@ -19,6 +19,7 @@ module.exports = {
       // `*.test.ts` runs under plain Node, without the React Native runtime.
       displayName: 'node',
       testEnvironment: 'node',
+      setupFiles: ['<rootDir>/dev/node-polyfills.js'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: { '\\.(m?js|tsx?)$': babelTransform },
       transformIgnorePatterns,
