@@ -17,6 +17,8 @@
   flex: none;
   border: 10px solid #14162b;
   border-radius: 56px;
+  /* Without its own render surface, an animated layer can escape the rounded corners. */
+  filter: opacity(1);
   background: #14162b;
 }
 
