@@ -16,7 +16,10 @@ export interface AlarmTexts {
 export interface PlanEntry extends AlarmTexts {
   alarmId: string;
   meetingId: string;
-  /** Dismissing an entry also discards the other entries of its group, with no event for them. */
+  /**
+   * Dismissing an entry also discards, with no event, the other entries of its group and any entry
+   * of its meeting that is due but not yet delivered.
+   */
   groupId: string;
   /** May be in the past: the entry then rings at once. */
   fireAtMs: number;

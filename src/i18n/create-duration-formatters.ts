@@ -1,9 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/duration';
-
-const MINUTES_PER_HOUR = HOUR_MS / MINUTE_MS;
-const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../domain/duration';
 
 const UNIT_KEYS = {
   short: { hours: 'shared.duration.hours', minutes: 'shared.duration.minutes' },

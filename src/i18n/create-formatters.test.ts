@@ -42,6 +42,11 @@ test('makes the Spanish preposition agree with the hour', () => {
 
   expect(formatters.formatAtTime(NOW_MS - 8 * HOUR_MS)).toBe('a la 01:00');
   expect(formatters.formatAtTime(NOW_MS)).toBe('a las 09:00');
+});
+
+test('makes the Spanish article after "until" agree with the hour', () => {
+  const formatters = buildFormatters({ language: 'es' });
+
   expect(formatters.formatUntilTime(NOW_MS - 8 * HOUR_MS)).toBe('hasta la 01:00');
 });
 

@@ -4,7 +4,7 @@ import { PRIMARY_CALENDAR_ID, type CalendarInfo } from '../../domain/calendar';
 import type { CalendarList } from '../../ports/calendar-source';
 import { SyncError } from '../../ports/sync-error';
 import type { CalendarApiClient } from './calendar-api-client';
-import { normalizeText } from './normalize-text';
+import { toDisplayText } from './to-display-text';
 
 const DEFAULT_COLOR = '#4285f4';
 
@@ -37,7 +37,7 @@ type CalendarListEntry = v.InferOutput<typeof entrySchema>;
 function toCalendarInfo(entry: CalendarListEntry): CalendarInfo {
   return {
     id: entry.primary ? PRIMARY_CALENDAR_ID : entry.id,
-    name: normalizeText(entry.summaryOverride) || normalizeText(entry.summary) || entry.id,
+    name: toDisplayText(entry.summaryOverride) || toDisplayText(entry.summary) || entry.id,
     color: entry.backgroundColor.toLowerCase(),
     isOwned: entry.accessRole === 'owner',
   };

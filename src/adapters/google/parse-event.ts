@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { CalendarEvent, EventType, OwnResponse } from '../../domain/calendar';
 import { extractJoinUrl } from '../../domain/join-url/extract-join-url';
-import { normalizeText } from './normalize-text';
+import { toDisplayText } from './to-display-text';
 import { parseEventTimeMs } from './parse-event-time';
 
 /** The `fields` selector for every property that `parseEvent` reads. */
@@ -103,12 +103,12 @@ export function parseEvent(item: unknown): ParsedEvent {
     iCalUid: details.iCalUID || null,
     seriesKey,
     originalStartMs: seriesKey ? (parseEventTimeMs(details.originalStartTime) ?? startMs) : null,
-    title: normalizeText(details.summary),
+    title: toDisplayText(details.summary),
     startMs,
     endMs: getEndMs(details, startMs),
     allDay: details.start.dateTime === undefined,
     joinUrl: extractJoinUrl(details),
-    location: normalizeText(details.location) || null,
+    location: toDisplayText(details.location) || null,
     ownResponse: getOwnResponse(details, status === 'tentative'),
     eventType: toEventType(eventType),
   };

@@ -14,6 +14,7 @@ export const ALARM_STATES = [
 
 export type AlarmKind = (typeof ALARM_KINDS)[number];
 export type AlarmState = (typeof ALARM_STATES)[number];
+export type EndedState = Exclude<AlarmState, 'scheduled' | 'tooSoon' | 'ringing'>;
 
 /** One ring of one meeting at one start time. */
 export interface AlarmInstance {
@@ -115,7 +116,7 @@ export function isSameRing(first: AlarmInstance, second: AlarmInstance): boolean
 
 export function endInstance(
   instance: AlarmInstance,
-  state: Exclude<AlarmState, 'scheduled' | 'tooSoon' | 'ringing'>,
+  state: EndedState,
   endedAtMs: number,
 ): AlarmInstance {
   return { ...instance, state, endedAtMs };

@@ -26,7 +26,7 @@ function createSnoozeTransition(listedIds: readonly string[], inputs: PlanInputs
   );
   return (instance) => {
     const offer = offers.get(instance.meetingId);
-    if (!offer || instance.state !== 'ringing' || !listedIds.includes(instance.meetingId)) {
+    if (!offer || !isRinging(instance) || !listedIds.includes(instance.meetingId)) {
       return instance;
     }
     return snoozeInstance(instance, offer.untilMs, inputs.nowMs);
@@ -64,7 +64,7 @@ function createJoinTransition(
       return instance;
     }
     const startsLater = instance.meetingStartMs > Math.max(joinedStartMs, nowMs);
-    if (instance.state === 'ringing') {
+    if (isRinging(instance)) {
       return startsLater && instance.kind !== 'test'
         ? snoozeInstance(instance, instance.meetingStartMs, nowMs)
         : endInstance(instance, 'dismissed', nowMs);
@@ -82,7 +82,7 @@ export function applyAlarmAction(action: AlarmAction, inputs: PlanInputs): Alarm
   switch (action.type) {
     case 'dismiss':
       return instances.map((instance) =>
-        instance.state === 'ringing' && action.listedMeetingIds.includes(instance.meetingId)
+        isRinging(instance) && action.listedMeetingIds.includes(instance.meetingId)
           ? endInstance(instance, 'dismissed', nowMs)
           : instance,
       );

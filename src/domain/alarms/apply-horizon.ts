@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../duration';
 import type { AlarmInputs } from './alarm-inputs';
-import type { AlarmInstance } from './alarm-instance';
+import { isRinging, type AlarmInstance } from './alarm-instance';
 
 export const HORIZON_DAYS = 14;
 const MAX_PLAN_ENTRY_COUNT = 50;
@@ -22,7 +22,7 @@ export function getHorizonEndMs(pausedUntilMs: number | null, nowMs: number): nu
 }
 
 function hasReservedSlot([next]: AlarmSequence): boolean {
-  return next.kind !== 'primary' || next.state === 'ringing';
+  return next.kind !== 'primary' || isRinging(next);
 }
 
 /** Selects the sequences to hand to the OS: those under way, then the earliest of the others. */

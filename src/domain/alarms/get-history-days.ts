@@ -1,12 +1,10 @@
 import { MINUTE_MS } from '../duration';
 import { groupBy } from '../group-by';
 import { getLocalDay, type LocalDay, type TimeZone } from '../local-time';
-import type { AlarmInstance, AlarmState } from './alarm-instance';
-
-export type AlarmOutcome = Exclude<AlarmState, 'scheduled' | 'tooSoon' | 'ringing'>;
+import type { AlarmInstance, EndedState } from './alarm-instance';
 
 export interface HistoryEntry extends AlarmInstance {
-  state: AlarmOutcome;
+  state: EndedState;
 }
 
 export interface HistoryDay {

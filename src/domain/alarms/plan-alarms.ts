@@ -4,6 +4,7 @@ import {
   endInstance,
   isActive,
   isPending,
+  isRinging,
   suspendInstance,
   type AlarmInstance,
 } from './alarm-instance';
@@ -41,7 +42,7 @@ function followsRungAlarm(row: AlarmInstance, { alarmInstances }: PlanInputs): b
 /** Returns what remains of a stored row that is not in the plan. */
 function getUnplannedRows(row: AlarmInstance, inputs: PlanInputs): AlarmInstance[] {
   if (isPending(row)) return followsRungAlarm(row, inputs) ? [suspendInstance(row)] : [];
-  return [row.state === 'ringing' ? endInstance(row, 'cancelled', inputs.nowMs) : row];
+  return [isRinging(row) ? endInstance(row, 'cancelled', inputs.nowMs) : row];
 }
 
 /** Returns what the OS must hold now. Planning its own result again changes nothing. */

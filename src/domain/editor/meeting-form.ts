@@ -1,9 +1,8 @@
-import { DAY_MS, MINUTE_MS } from '../duration';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../duration';
 import { getLocalDay, getMinuteOfDay, type LocalDay, type TimeZone } from '../local-time';
 import type { Meeting } from '../meeting';
 import { toOffsetInput, type OffsetInput } from './offset-input';
 
-const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
 const START_STEP_MIN = 30;
 /** The time that the user has to fill in the form before the default start becomes too soon. */
 const ENTRY_TIME_MIN = 5;

@@ -6,11 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  getDelayMin,
-  type AlarmOutcome,
-  type HistoryEntry,
-} from '../../domain/alarms/get-history-days';
+import type { EndedState } from '../../domain/alarms/alarm-instance';
+import { getDelayMin, type HistoryEntry } from '../../domain/alarms/get-history-days';
 import { useFormatters } from '../../i18n/i18n-provider';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
@@ -24,7 +21,7 @@ const ICON_SIZE = 13;
 /** Centers the icon on the first line of its caption. */
 const ICON_OFFSET = 2;
 
-const OUTCOME_TONES: Record<AlarmOutcome, StatusTone> = {
+const OUTCOME_TONES: Record<EndedState, StatusTone> = {
   joined: 'success',
   snoozed: 'accent',
   dismissed: 'neutral',

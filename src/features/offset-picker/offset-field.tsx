@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MINUTES_PER_HOUR } from '../../domain/duration';
 import { parseOffsetInput, type OffsetInput } from '../../domain/editor/offset-input';
 import { OFFSET_PRESETS_MIN } from '../../domain/limits';
 import { useFormatters } from '../../i18n/i18n-provider';
@@ -9,8 +10,6 @@ import { ChipGroup } from '../../ui/chip-group';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme/metrics';
-
-const MINUTES_PER_HOUR = 60;
 
 export interface OffsetFieldProps {
   input: OffsetInput;

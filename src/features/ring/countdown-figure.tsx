@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { StartCountdown } from '../../domain/alarms/get-start-countdown';
-import { HOUR_MS, MINUTE_MS } from '../../domain/duration';
+import { MINUTES_PER_HOUR } from '../../domain/duration';
 import { useFormatters } from '../../i18n/i18n-provider';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { FontScaleContext, useFontScale } from '../../ui/theme/font-scale';
 import { SPACING } from '../../ui/theme/metrics';
 
-const MINUTES_PER_HOUR = HOUR_MS / MINUTE_MS;
 const MAX_FULL_SIZE_FONT_SCALE = 1.3;
 
 interface CountdownFigureProps {

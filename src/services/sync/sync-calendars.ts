@@ -16,9 +16,11 @@ export interface SyncOptions {
 
 /** Going offline explains a connection failure, so it does not count towards the failure notice. */
 function resetFailureTimes(context: ServiceContext): void {
-  for (const { id, lastError } of context.store.getState().calendars) {
-    if (lastError === 'network' || lastError === 'timeout')
+  for (const { id, lastError, failingSinceMs } of context.store.getState().calendars) {
+    const isConnectionFailure = lastError === 'network' || lastError === 'timeout';
+    if (isConnectionFailure && failingSinceMs !== null) {
       patchCalendar(context, id, { failingSinceMs: null });
+    }
   }
 }
 

@@ -2,7 +2,7 @@
 const MAX_TEXT_LENGTH = 300;
 
 /** Trims `text` and truncates it with an ellipsis, without splitting a surrogate pair. */
-export function normalizeText(text: string | undefined): string {
+export function toDisplayText(text: string | undefined): string {
   const trimmedText = text?.trim() ?? '';
   if (trimmedText.length <= MAX_TEXT_LENGTH) return trimmedText;
   const prefix = trimmedText.slice(0, MAX_TEXT_LENGTH - 1).replace(/[\ud800-\udbff]$/, '');
